@@ -1,0 +1,13 @@
+module.exports = {
+  preset: "@react-native/jest-preset",
+  roots: ["<rootDir>/__tests__", "<rootDir>/src"],
+  testMatch: ["**/*.test.ts?(x)"],
+  resolver: "react-native-reanimated/jest/resolver",
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  transform: {
+    "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js",
+  },
+  transformIgnorePatterns: [
+    "node_modules/(?!(react-native|@react-native|@react-navigation|@noble|jotai|color|uuid))",
+  ],
+};
