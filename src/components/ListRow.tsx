@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { sizes, spacing } from "../app/spacing";
+import { useAppTheme } from "../app/theme";
+import { fontFamilies } from "../app/typography";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+interface Props {
+  title: string;
+  description?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+/** A row of a menu or a settings list. */
+export function ListRow({
+  title,
+  description,
+  icon,
+  trailing,
+  onPress,
+}: Props) {
+  const { colors } = useAppTheme();
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={colors.onSurfaceVariant} />}
+      <View style={styles.text}>
+        <AppText variant="titleMedium" style={styles.title}>
+          {title}
+        </AppText>
+        {description ? <AppText tone="muted">{description}</AppText> : null}
+      </View>
+      {trailing}
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      aria-label={title}
+      accessibilityHint={description}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: spacing.base,
+    minHeight: sizes.control,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+  title: { fontFamily: fontFamilies.medium },
+});

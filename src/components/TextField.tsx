@@ -1,0 +1,105 @@
+import { type ComponentRef, type Ref, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+
+import { spacing } from "../app/spacing";
+import { useAppTheme } from "../app/theme";
+import { fontFamilies } from "../app/typography";
+import { AppText } from "./AppText";
+import { FieldFrame, type FieldProps } from "./FieldFrame";
+
+interface Props
+  extends FieldProps, Omit<TextInputProps, "style" | "maxLength" | "value"> {
+  value: string;
+  /** Counted in code points. Longer text is reported, never truncated. */
+  maxLength?: number;
+  hasCounter?: boolean;
+  /** A unit shown after the text. */
+  suffix?: string;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  style,
+  maxLength = Infinity,
+  hasCounter = false,
+  suffix,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: Props) {
+  const { t } = useTranslation();
+  const { colors, dark } = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const length = [...inputProps.value.trim().normalize("NFC")].length;
+  const isTooLong = length > maxLength;
+  const trailingText = hasCounter
+    ? t("characterCount", { length, maxLength })
+    : suffix;
+  return (
+    <FieldFrame
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={isTooLong ? t("tooLong", { maxLength }) : error}
+      isFocused={isFocused}
+      style={style}
+    >
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={dark ? "dark" : "light"}
+        placeholderTextColor={colors.onSurfaceVariant}
+        selectionColor={colors.primary}
+        {...inputProps}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multilineInput,
+          { color: colors.onSurface },
+        ]}
+      />
+      {trailingText ? (
+        <AppText
+          variant="bodySmall"
+          tone={isTooLong ? "overrun" : "muted"}
+          style={inputProps.multiline ? styles.cornerText : styles.trailingText}
+        >
+          {trailingText}
+        </AppText>
+      ) : null}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    fontFamily: fontFamilies.regular,
+    fontSize: 17,
+    minWidth: 0,
+    // FieldFrame draws the focus indicator.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+    paddingHorizontal: spacing.base,
+    paddingVertical: spacing.md,
+  },
+  multilineInput: {
+    minHeight: 116,
+    paddingBottom: spacing.xl,
+    paddingTop: spacing.base,
+    textAlignVertical: "top",
+  },
+  trailingText: { alignSelf: "center", marginEnd: spacing.base },
+  cornerText: { bottom: spacing.sm, position: "absolute", right: spacing.md },
+});
