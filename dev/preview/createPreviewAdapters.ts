@@ -1,0 +1,53 @@
+import type { DeviceAdapters } from "../../src/core/adapters/DeviceAdapters";
+import { createServerGateway } from "../../src/core/api/createServerGateway";
+import { createFakeAdapters } from "../fakes/createFakeAdapters";
+import { createFakeLiveCountdown } from "../fakes/createFakeLiveCountdown";
+import { browserFiles } from "./browserFiles";
+import { createBrowserStorage, DEFAULT_DEVICE_NAME } from "./browserStorage";
+
+declare global {
+  interface Window {
+    /** For end-to-end tests and the browser's console. */
+    setcallAdapters: ReturnType<typeof createPreviewAdapters>;
+  }
+}
+
+function getLocaleOptions() {
+  return new Intl.DateTimeFormat(undefined, {
+    hour: "numeric",
+  }).resolvedOptions();
+}
+
+/** CONTRIBUTING.md lists the `query` parameters. */
+export function createPreviewAdapters(query: URLSearchParams) {
+  const deviceName = query.get("device") ?? DEFAULT_DEVICE_NAME;
+  const fakes = createFakeAdapters();
+
+  fakes.clock.wallOffsetMs = Number(query.get("clockOffsetMs") ?? 0);
+  fakes.clock.getMonotonicTimeMs = () => performance.now();
+  fakes.deepLinks.initialUrl = query.get("url");
+
+  const permission = query.get("notifications");
+  if (permission === "denied" || permission === "undetermined") {
+    fakes.notifications.permission = permission;
+  }
+
+  return {
+    ...fakes,
+    files: browserFiles,
+    liveCountdown: createFakeLiveCountdown((call) =>
+      console.info("LiveCountdown", call),
+    ),
+    locale: {
+      getTimeZone: () => getLocaleOptions().timeZone,
+      uses24HourClock: () => !getLocaleOptions().hour12,
+    },
+    random: {
+      getBytes: (byteCount: number) =>
+        crypto.getRandomValues(new Uint8Array(byteCount)),
+    },
+    secureStorage: createBrowserStorage(deviceName, "secureStorage"),
+    server: createServerGateway(location.origin),
+    storage: createBrowserStorage(deviceName, "storage"),
+  } satisfies DeviceAdapters;
+}
