@@ -1,10 +1,11 @@
 import { Text, type TextProps } from "react-native";
+import type { MD3TypescaleKey } from "react-native-paper";
 
-import { type AppTheme, useAppTheme } from "../app/theme";
+import { useAppTheme } from "../app/theme";
 import { getToneColors, type Tone } from "./tone";
 
 interface Props extends TextProps {
-  variant?: Exclude<keyof AppTheme["fonts"], "default">;
+  variant?: `${MD3TypescaleKey}`;
   tone?: Tone;
 }
 
