@@ -399,7 +399,10 @@ paths:
               type: object
               required: [file]
               properties:
-                file: { type: string, format: binary }
+                file:
+                  type: string
+                  format: binary
+                  description: A file, or pasted rows with no filename.
                 stageId:
                   allOf:
                     - { $ref: "#/components/schemas/Id" }
@@ -415,7 +418,9 @@ paths:
     post:
       operationId: applyImport
       summary: Apply a previewed import
-      description: "Errors: 409 `stale` when the order changed since the preview."
+      description:
+        "Rows with errors are left out. A repeated request changes nothing. Errors: 409 `stale`
+        when the order changed since the preview."
       parameters:
         - { $ref: "#/components/parameters/ShowId" }
         - { $ref: "#/components/parameters/ImportId" }
@@ -1153,6 +1158,7 @@ components:
           missingSets,
           otherDayRowCount,
           needsStage,
+          notices,
         ]
       properties:
         importId: { $ref: "#/components/schemas/Id" }
@@ -1170,10 +1176,24 @@ components:
         needsStage:
           type: boolean
           description: The file has no stage column; upload it again with `stageId`.
+        notices:
+          type: array
+          items: { type: string }
+          description: Messages about the whole file, such as the sheets that were not read.
     ActivityEntry:
       type: object
       required:
-        [id, issuedAt, actorName, kind, stageName, artists, text, seconds]
+        [
+          id,
+          issuedAt,
+          actorName,
+          kind,
+          stageName,
+          artists,
+          setCount,
+          text,
+          seconds,
+        ]
       properties:
         id: { type: string }
         issuedAt: { $ref: "#/components/schemas/Instant" }
@@ -1185,6 +1205,10 @@ components:
         artists:
           type: array
           items: { type: string }
+          description: The first three changed sets, starting with the one that a command names.
+        setCount:
+          type: integer
+          description: The number of changed sets.
         text: { type: string, nullable: true }
         seconds: { type: integer, nullable: true }
     ReportSet:
@@ -1221,7 +1245,12 @@ components:
           nullable: true
         extendedSeconds: { type: integer }
         pausedTotalSeconds: { type: number, format: double }
-        overrunSeconds: { type: integer, nullable: true }
+        overrunSeconds:
+          type: integer
+          nullable: true
+          description:
+            Playing time, without pauses, minus `plannedDurationSeconds`. Negative for a short
+            set, and null until the set has ended.
     ShowReport:
       type: object
       required: [show, stages]
