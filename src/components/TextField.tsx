@@ -1,10 +1,11 @@
-import { type ComponentRef, type Ref, useState } from "react";
+import { type ComponentRef, type ReactNode, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 import { fontFamilies } from "../app/typography";
+import { countCharacters } from "../models/text";
 import { AppText } from "./AppText";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 
@@ -16,6 +17,8 @@ interface Props
   hasCounter?: boolean;
   /** A unit shown after the text. */
   suffix?: string;
+  /** Controls inside the field, after the text. */
+  accessory?: ReactNode;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
@@ -28,6 +31,7 @@ export function TextField({
   maxLength = Infinity,
   hasCounter = false,
   suffix,
+  accessory,
   onFocus,
   onBlur,
   ...inputProps
@@ -35,7 +39,7 @@ export function TextField({
   const { t } = useTranslation();
   const { colors, dark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const length = [...inputProps.value.trim().normalize("NFC")].length;
+  const length = countCharacters(inputProps.value);
   const isTooLong = length > maxLength;
   const trailingText = hasCounter
     ? t("characterCount", { length, maxLength })
@@ -78,6 +82,7 @@ export function TextField({
           {trailingText}
         </AppText>
       ) : null}
+      {accessory}
     </FieldFrame>
   );
 }

@@ -1,0 +1,52 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type MemberTabParamList = {
+  Shows: undefined;
+  /** `stageId` names the card to scroll to. */
+  Run: { stageId?: string } | undefined;
+  /** `stageId` names the stage to select. */
+  Order: { stageId?: string } | undefined;
+  Screens: undefined;
+  Emergency: undefined;
+};
+
+type SignedOutParamList = {
+  Welcome: undefined;
+};
+
+type MemberParamList = {
+  MemberTabs: NavigatorScreenParams<MemberTabParamList> | undefined;
+  ActionQueue: undefined;
+  HelpInbox: undefined;
+  Settings: undefined;
+};
+
+type PairedScreenParamList = {
+  Display: undefined;
+};
+
+export type RootStackParamList = SignedOutParamList &
+  MemberParamList &
+  PairedScreenParamList & {
+    FreeTimer: undefined;
+  };
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof MemberTabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<MemberTabParamList, Name>,
+    RootScreenProps<"MemberTabs">
+  >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
