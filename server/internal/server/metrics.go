@@ -1,0 +1,25 @@
+package server
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/prometheus/client_golang/prometheus"
+	"github.com/prometheus/client_golang/prometheus/collectors"
+)
+
+// newMetricsRegistry returns a registry with the runtime, process and pool metrics.
+func newMetricsRegistry(pool *pgxpool.Pool) *prometheus.Registry {
+	registry := prometheus.NewRegistry()
+	registry.MustRegister(
+		collectors.NewGoCollector(),
+		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}),
+		prometheus.NewGaugeFunc(prometheus.GaugeOpts{
+			Name: "setcall_database_connections_in_use",
+			Help: "Pool connections that an operation holds.",
+		}, func() float64 { return float64(pool.Stat().AcquiredConns()) }),
+		prometheus.NewCounterFunc(prometheus.CounterOpts{
+			Name: "setcall_database_wait_seconds_total",
+			Help: "Time spent waiting for a pool connection.",
+		}, func() float64 { return pool.Stat().EmptyAcquireWaitTime().Seconds() }),
+	)
+	return registry
+}
