@@ -37,8 +37,8 @@ CREATE TABLE rate_limits (
     expires_at timestamptz NOT NULL
 );
 
--- A row is created with its pair code. It outlives unpairing, because cues and
--- help requests refer to it.
+-- A row is created with its pair code. It outlives unpairing until the spent
+-- code is forgotten.
 CREATE TABLE screens (
     id              uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     org_id          uuid NOT NULL REFERENCES organizations,
