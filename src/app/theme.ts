@@ -6,6 +6,7 @@ const sharedColors = {
   emergency: "#C8161D",
   emergencyDeep: "#820E13",
   onEmergency: "#FFFFFF",
+  wrapUpCue: "#FF7AD1",
   shadow: "#000000",
   scrim: "#000000",
 };

@@ -15,11 +15,20 @@ interface Props extends Partial<
   Omit<ComponentProps<typeof ProgressBar>, "fraction">
 > {
   countdown: Countdown;
+  isDeviceClock?: boolean;
 }
 
 /** Drains with the remaining time, and is full in overrun. */
-export function CountdownProgress({ countdown, tone, ...barProps }: Props) {
-  const clockOptions = { phaseMs: countdown.endsAtMs ?? undefined };
+export function CountdownProgress({
+  countdown,
+  isDeviceClock,
+  tone,
+  ...barProps
+}: Props) {
+  const clockOptions = {
+    phaseMs: countdown.endsAtMs ?? undefined,
+    isDeviceClock,
+  };
   const phase = useClockValue(
     (nowMs) => getCountdownPhase(countdown, nowMs),
     clockOptions,

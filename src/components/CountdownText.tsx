@@ -1,15 +1,9 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { timeTextStyle } from "../app/typography";
-import { useClockValue } from "../hooks/useClockValue";
-import {
-  type Countdown,
-  formatCountdown,
-  getCountdownPhase,
-  getRemainingSeconds,
-} from "../models/countdown";
+import { useCountdownReading } from "../hooks/useCountdownReading";
+import { type Countdown, formatCountdown } from "../models/countdown";
 import { AppText } from "./AppText";
 import type { Tone } from "./tone";
 
@@ -28,25 +22,9 @@ interface Props {
 
 /** Subscribes to the clock itself, so that a tick re-renders only the digits. */
 export function CountdownText({ countdown, fontSize, tone, style }: Props) {
-  const { t } = useTranslation();
   const [width, setWidth] = useState<number>();
-  const clockOptions = { phaseMs: countdown.endsAtMs ?? undefined };
-  const seconds = useClockValue(
-    (nowMs) => getRemainingSeconds(countdown, nowMs),
-    clockOptions,
-  );
-  const phase = useClockValue(
-    (nowMs) => getCountdownPhase(countdown, nowMs),
-    clockOptions,
-  );
+  const { seconds, phase, label } = useCountdownReading(countdown);
   const text = formatCountdown(seconds);
-  // Whole minutes: a focused screen reader repeats every change of the label.
-  const count = Math.floor(Math.abs(seconds) / 60);
-  const direction = phase === "overrun" ? "Over" : "Left";
-  const label =
-    count === 0
-      ? t(`countdown.underMinute${direction}`)
-      : t(`countdown.minutes${direction}`, { count });
   const fittedSize = width
     ? Math.min(fontSize, width / (text.length * CHARACTER_WIDTH_EM))
     : fontSize;
