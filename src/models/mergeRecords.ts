@@ -16,14 +16,15 @@ const HELP_STATE_ORDER: HelpRequestState[] = [
   "resolved",
 ];
 
-export function mergeCue(state: ShowState, stage: Stage, cue: Cue): ShowState {
-  const nextState = replaceStage(state, applyCue(stage, cue));
+/** Records `cue` if it is a flash that `state` does not hold yet. */
+export function mergeFlash(state: ShowState, cue: Cue): ShowState {
   if (cue.kind !== "flash" || state.flashes.some(({ id }) => id === cue.id))
-    return nextState;
-  return {
-    ...nextState,
-    flashes: [...state.flashes, cue].slice(-MAX_FLASH_COUNT),
-  };
+    return state;
+  return { ...state, flashes: [...state.flashes, cue].slice(-MAX_FLASH_COUNT) };
+}
+
+export function mergeCue(state: ShowState, stage: Stage, cue: Cue): ShowState {
+  return mergeFlash(replaceStage(state, applyCue(stage, cue)), cue);
 }
 
 /** Cleared is final, also for an id that was never seen active. */

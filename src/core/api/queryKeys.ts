@@ -1,0 +1,1 @@
+export const SHOWS_QUERY_KEY = ["shows"] as const;

@@ -1,0 +1,141 @@
+import type { ServerEvent } from "../../models/applyEvent";
+import { parseInstant } from "../../models/instant";
+import {
+  removeOtherMembersCommands,
+  removeOverlayActions,
+} from "../../models/OperatorOverlay";
+import type {
+  ApiErrorBody,
+  ClockSyncAcknowledgement,
+  ErrorAcknowledgement,
+} from "../../models/protocol";
+import {
+  createEmitter,
+  type Emitter,
+  type Unsubscribe,
+} from "../adapters/subscription";
+import type { CoreContext } from "../CoreContext";
+import { runInBackground } from "../logError";
+import { clockOffsetAtom } from "../state/clock";
+import { connectionAtom } from "../state/connection";
+import { operatorOverlaysAtom } from "../state/show";
+import { sampleClock } from "../time/sampleClock";
+import { watchWallClock } from "../time/watchWallClock";
+import { type ActionQueue, createActionQueue } from "./createActionQueue";
+import { type ActionSender, createActionSender } from "./createActionSender";
+import {
+  type ConfirmedState,
+  createConfirmedState,
+} from "./createConfirmedState";
+import { createServerConnection } from "./createServerConnection";
+import { fetchState } from "./fetchState";
+import { applyScreenStatus, watchServerSilence } from "./screenDirectory";
+import { sendHelpReceipts, sendScreenReports } from "./sendReceipts";
+
+const CLOCK_SAMPLE_COUNT = 3;
+
+export interface SyncEngine {
+  queue: ActionQueue;
+  sender: ActionSender;
+  confirmedState: ConfirmedState;
+  /** Emits each server event after it is applied. An acknowledgement can repeat a broadcast. */
+  events: Emitter<ServerEvent>;
+  isSocketReady(): boolean;
+  /** Stays connected as `token` until the returned function is called. */
+  connect(token: string): Unsubscribe;
+}
+
+/** Joins the connection, the confirmed state and the queue. Members and screens share it. */
+export function createSyncEngine(
+  context: CoreContext,
+  onUnauthorized: (token: string, refusal: ApiErrorBody) => void,
+): SyncEngine {
+  const { adapters, store } = context;
+  const events = createEmitter<ServerEvent>();
+  const queue = createActionQueue(context);
+  const confirmedState = createConfirmedState(
+    context,
+    () => fetchState(store, connection),
+    handleAppliedEvent,
+  );
+  const connection = createServerConnection(context, {
+    async onReady() {
+      await synchronizeClock();
+      await confirmedState.refresh();
+    },
+    onEvent: confirmedState.receiveEvent,
+    onUnauthorized,
+  });
+
+  function handleAppliedEvent(event: ServerEvent): void {
+    const { name, payload } = event;
+    if (name === "screen.status") applyScreenStatus(store, payload);
+    if (name === "screen.resync") {
+      store.set(operatorOverlaysAtom, (overlays) =>
+        removeOtherMembersCommands(overlays, payload.memberId),
+      );
+    }
+    if (name === "order.changed") {
+      // A confirmed `create` has no version to make it stale, so it would undo a later `delete`.
+      store.set(operatorOverlaysAtom, (overlays) =>
+        removeOverlayActions(
+          overlays,
+          (action) => action.payload.actionId === payload.actionId,
+        ),
+      );
+    }
+    events.emit(event);
+  }
+
+  async function synchronizeClock(): Promise<void> {
+    const { offsetMs, remoteTimeMs } = await sampleClock(
+      adapters.clock,
+      readServerTimeMs,
+      CLOCK_SAMPLE_COUNT,
+    );
+    store.set(clockOffsetAtom, { offsetMs, sampledAtMs: remoteTimeMs });
+  }
+
+  async function readServerTimeMs(): Promise<number> {
+    const acknowledgement = await connection.request<
+      ClockSyncAcknowledgement | ErrorAcknowledgement
+    >("clock.sync", {});
+    if ("error" in acknowledgement)
+      throw new Error(
+        `the server refused clock.sync with ${acknowledgement.error}`,
+      );
+    return parseInstant(acknowledgement.serverTime);
+  }
+
+  /** A socket that died unnoticed fails the clock request, which restarts the connection. */
+  function checkConnection(): void {
+    const status = store.get(connectionAtom);
+    if (status === "offline") connection.reconnectNow();
+    if (status === "online")
+      runInBackground("Sampling the server's clock", synchronizeClock());
+  }
+
+  watchServerSilence(context);
+  sendScreenReports(store, connection);
+  sendHelpReceipts(store, connection);
+
+  return {
+    queue,
+    sender: createActionSender(context, connection, queue, confirmedState),
+    confirmedState,
+    events,
+    isSocketReady: connection.isReady,
+    connect(token) {
+      connection.start(token);
+      const stopFunctions = [
+        connection.stop,
+        watchWallClock(context, checkConnection),
+        adapters.network.subscribe(checkConnection),
+        adapters.appActivity.subscribe(
+          (isForeground) => isForeground && checkConnection(),
+        ),
+      ];
+      return () => stopFunctions.forEach((stop) => stop());
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import type { Action } from "./Action";
+import { applyActions } from "./applyAction";
+import { mergeHelpRequest } from "./mergeRecords";
+import { mergeActionLists } from "./pendingActions";
+import type { HelpRequest, Stage } from "./protocol";
+import { findStage, type ShowState } from "./ShowState";
+
+/** The unconfirmed part of one operator's state, as a screen holds it from the local link. */
+export interface OperatorOverlay {
+  deviceId: string;
+  memberId: string;
+  actions: Action[];
+  /** The other confirmed stages that `actions` moves sets to or from. */
+  relatedStages: Stage[];
+  /** This screen's requests as the operator draws them. */
+  helpRequests: HelpRequest[];
+}
+
+export function applyOverlays(
+  state: ShowState,
+  overlays: OperatorOverlay[],
+): ShowState {
+  if (overlays.length === 0) return state;
+  const relatedStages = overlays
+    .flatMap((overlay) => overlay.relatedStages)
+    .sort((left, right) => right.revision - left.revision)
+    .filter(
+      ({ id }, index, stages) =>
+        !findStage(state, id) &&
+        stages.findIndex((stage) => stage.id === id) === index,
+    );
+  const actions = overlays
+    .map((overlay) => overlay.actions)
+    .reduce(mergeActionLists);
+  const nextState = applyActions(
+    { ...state, stages: [...state.stages, ...relatedStages] },
+    actions,
+  );
+  return overlays
+    .flatMap(({ helpRequests }) => helpRequests)
+    .reduce(mergeHelpRequest, {
+      ...nextState,
+      stages: nextState.stages.slice(0, state.stages.length),
+    });
+}
+
+export function removeOverlayActions(
+  overlays: OperatorOverlay[],
+  shouldRemove: (action: Action, overlay: OperatorOverlay) => boolean,
+): OperatorOverlay[] {
+  const hasMatch = overlays.some((overlay) =>
+    overlay.actions.some((action) => shouldRemove(action, overlay)),
+  );
+  if (!hasMatch) return overlays;
+  return overlays.map((overlay) => ({
+    ...overlay,
+    actions: overlay.actions.filter((action) => !shouldRemove(action, overlay)),
+  }));
+}
+
+/** "Resync": drops the set and order commands of every member except `memberId`. */
+export function removeOtherMembersCommands(
+  overlays: OperatorOverlay[],
+  memberId: string,
+): OperatorOverlay[] {
+  return removeOverlayActions(
+    overlays,
+    ({ name }, overlay) =>
+      overlay.memberId !== memberId &&
+      (name === "set.command" || name === "order.command"),
+  );
+}
