@@ -105,6 +105,7 @@ async function startDevelopment() {
     ),
     // Every interface, like Metro, so that a phone on the same Wi-Fi can connect.
     LISTEN_ADDRESS: `:${serverPort}`,
+    LOG_LEVEL: process.env.LOG_LEVEL ?? "warn",
     MAIL_FROM: "Setcall <no-reply@setcall.example>",
     SMTP_URL: (await startSmtpInbox(printMail)).url,
     TOKEN_SECRET: loadTokenSecret(),

@@ -1,25 +1,22 @@
 import type { KeyValueStorage } from "../../src/core/adapters/DeviceAdapters";
 
-export type StorageName = "storage" | "secureStorage";
+type WebStorage = Pick<Storage, "getItem" | "removeItem" | "setItem">;
 
-export const DEFAULT_DEVICE_NAME = "phone";
-
-export function getStorageKey(
-  deviceName: string,
-  storageName: StorageName,
-  key: string,
-): string {
-  return `${deviceName}/${storageName}/${key}`;
-}
-
-export function createBrowserStorage(
-  deviceName: string,
-  storageName: StorageName,
-): KeyValueStorage {
-  const getKey = (key: string) => getStorageKey(deviceName, storageName, key);
+/** Each `deviceName` has keys of its own, so one browser holds many devices. */
+export function createBrowserStorages(
+  webStorage: WebStorage,
+  deviceName = "phone",
+) {
+  function createStorage(storageName: string): KeyValueStorage {
+    const getKey = (key: string) => `${deviceName}/${storageName}/${key}`;
+    return {
+      read: async (key) => webStorage.getItem(getKey(key)),
+      write: async (key, value) => webStorage.setItem(getKey(key), value),
+      remove: async (key) => webStorage.removeItem(getKey(key)),
+    };
+  }
   return {
-    read: async (key) => localStorage.getItem(getKey(key)),
-    write: async (key, value) => localStorage.setItem(getKey(key), value),
-    remove: async (key) => localStorage.removeItem(getKey(key)),
+    secureStorage: createStorage("secureStorage"),
+    storage: createStorage("storage"),
   };
 }

@@ -3,7 +3,7 @@ import { createServerGateway } from "../../src/core/api/createServerGateway";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { createFakeLiveCountdown } from "../fakes/createFakeLiveCountdown";
 import { browserFiles } from "./browserFiles";
-import { createBrowserStorage, DEFAULT_DEVICE_NAME } from "./browserStorage";
+import { createBrowserStorages } from "./browserStorage";
 
 declare global {
   interface Window {
@@ -20,7 +20,6 @@ function getLocaleOptions() {
 
 /** CONTRIBUTING.md lists the `query` parameters. */
 export function createPreviewAdapters(query: URLSearchParams) {
-  const deviceName = query.get("device") ?? DEFAULT_DEVICE_NAME;
   const fakes = createFakeAdapters();
 
   fakes.clock.wallOffsetMs = Number(query.get("clockOffsetMs") ?? 0);
@@ -34,6 +33,7 @@ export function createPreviewAdapters(query: URLSearchParams) {
 
   return {
     ...fakes,
+    ...createBrowserStorages(localStorage, query.get("device") ?? undefined),
     files: browserFiles,
     liveCountdown: createFakeLiveCountdown((call) =>
       console.info("LiveCountdown", call),
@@ -46,8 +46,6 @@ export function createPreviewAdapters(query: URLSearchParams) {
       getBytes: (byteCount: number) =>
         crypto.getRandomValues(new Uint8Array(byteCount)),
     },
-    secureStorage: createBrowserStorage(deviceName, "secureStorage"),
     server: createServerGateway(location.origin),
-    storage: createBrowserStorage(deviceName, "storage"),
   } satisfies DeviceAdapters;
 }
