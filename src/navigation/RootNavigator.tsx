@@ -5,6 +5,11 @@ import {
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { SignInCodeScreen } from "../features/auth/screens/SignInCodeScreen";
+import { SignInScreen } from "../features/auth/screens/SignInScreen";
+import { WelcomeScreen } from "../features/auth/screens/WelcomeScreen";
+import { AboutScreen } from "../features/settings/screens/AboutScreen";
+import { SettingsScreen } from "../features/settings/screens/SettingsScreen";
 import { MemberTabs } from "./MemberTabs";
 import { RouteFrame } from "./RouteFrame";
 import type { RootStackParamList } from "./types";
@@ -35,7 +40,9 @@ export function RootNavigator({ sessionKind }: Props) {
     >
       {sessionKind === "signedOut" && (
         <Stack.Group>
-          <Stack.Screen name="Welcome" component={View} />
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
         </Stack.Group>
       )}
       {sessionKind === "member" && (
@@ -43,7 +50,8 @@ export function RootNavigator({ sessionKind }: Props) {
           <Stack.Screen name="MemberTabs" component={MemberTabs} />
           <Stack.Screen name="ActionQueue" component={View} />
           <Stack.Screen name="HelpInbox" component={View} />
-          <Stack.Screen name="Settings" component={View} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Group>
       )}
       {sessionKind === "screen" && (

@@ -17,6 +17,9 @@ export type MemberTabParamList = {
 
 type SignedOutParamList = {
   Welcome: undefined;
+  SignIn: undefined;
+  /** `sentAtMs` is on the device's clock, and absent for an earlier request's code. */
+  SignInCode: { email: string; sentAtMs?: number };
 };
 
 type MemberParamList = {
@@ -24,6 +27,7 @@ type MemberParamList = {
   ActionQueue: undefined;
   HelpInbox: undefined;
   Settings: undefined;
+  About: undefined;
 };
 
 type PairedScreenParamList = {
