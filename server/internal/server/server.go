@@ -18,6 +18,7 @@ import (
 	"setcall/server/internal/auth"
 	"setcall/server/internal/config"
 	"setcall/server/internal/httpapi"
+	"setcall/server/internal/jobs"
 	"setcall/server/internal/mail"
 	"setcall/server/internal/postgres"
 )
@@ -26,6 +27,7 @@ const (
 	readHeaderTimeout = 10 * time.Second
 	idleTimeout       = 2 * time.Minute
 	maxHeaderBytes    = 16 << 10
+	jobInterval       = time.Minute
 	// drainTimeout is how long Shutdown waits for running requests.
 	drainTimeout = 15 * time.Second
 )
@@ -93,6 +95,9 @@ func (s *Server) startParts(ctx context.Context, settings config.Server) error {
 	if err != nil {
 		return fmt.Errorf("load embedded openapi.yaml: %w", err)
 	}
+	s.deferStop(jobs.Start(s.logger, jobInterval,
+		jobs.Job{Name: "delete expired credentials", Run: store.DeleteExpiredCredentials},
+	))
 	registry := newMetricsRegistry(store.Pool())
 	authService := auth.NewService(store, mailer, s.logger, settings.TokenSecret)
 
