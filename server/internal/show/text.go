@@ -2,6 +2,7 @@ package show
 
 import (
 	"strings"
+	"unicode"
 	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
@@ -9,18 +10,24 @@ import (
 	"setcall/server/internal/apierror"
 )
 
-// MaxShortTextLength is the limit of a name, in Unicode code points.
-const MaxShortTextLength = 120
+// JavaScript treats the byte order mark as white space, so the app trims it too.
+const byteOrderMark = '\uFEFF'
 
-// NormalizeText trims text and converts it to NFC. It refuses empty text, text
-// longer than maxLength code points, and NUL.
+// NormalizeText trims text and converts it to NFC. It refuses NUL, and a result
+// that is empty or longer than maxLength code points. The error names field.
 func NormalizeText(field, text string, maxLength int) (string, error) {
-	text = norm.NFC.String(strings.TrimSpace(text))
-	if length := utf8.RuneCountInString(text); length < 1 || length > maxLength {
-		return "", apierror.InvalidInput.WithMessage("%s must have 1 to %d characters, got %d", field, maxLength, length).WithField(field)
+	normalized := norm.NFC.String(strings.TrimFunc(text, func(character rune) bool {
+		return unicode.IsSpace(character) || character == byteOrderMark
+	}))
+	if length := utf8.RuneCountInString(normalized); length < 1 || length > maxLength {
+		return "", newFieldError(field, "must be between 1 and %d characters, got %d", maxLength, length)
 	}
-	if strings.ContainsRune(text, 0) {
-		return "", apierror.InvalidInput.WithMessage("%s must not contain NUL", field).WithField(field)
+	if strings.ContainsRune(normalized, 0) {
+		return "", newFieldError(field, "must not contain NUL")
 	}
-	return text, nil
+	return normalized, nil
+}
+
+func newFieldError(field, format string, arguments ...any) error {
+	return apierror.InvalidInput.WithMessage(field+" "+format, arguments...).WithField(field)
 }
