@@ -128,14 +128,15 @@ function createFakeNetwork() {
 
 /** In-memory adapters that run anywhere, with the controls that tests need. */
 export function createFakeAdapters() {
+  const clock = createFakeClock();
   return {
     appActivity: createFakeAppActivity(),
-    clock: createFakeClock(),
+    clock,
     deepLinks: createFakeDeepLinks(),
     files: createFakeFiles(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
-    liveCountdown: createFakeLiveCountdown(),
+    liveCountdown: createFakeLiveCountdown(createMemoryStorage(), clock),
     locale: {
       getTimeZone: (): string => "Europe/London",
       uses24HourClock: (): boolean => true,

@@ -21,6 +21,10 @@ function getLocaleOptions() {
 /** CONTRIBUTING.md lists the `query` parameters. */
 export function createPreviewAdapters(query: URLSearchParams) {
   const fakes = createFakeAdapters();
+  const storages = createBrowserStorages(
+    localStorage,
+    query.get("device") ?? undefined,
+  );
 
   fakes.clock.wallOffsetMs = Number(query.get("clockOffsetMs") ?? 0);
   fakes.clock.getMonotonicTimeMs = () => performance.now();
@@ -33,10 +37,12 @@ export function createPreviewAdapters(query: URLSearchParams) {
 
   return {
     ...fakes,
-    ...createBrowserStorages(localStorage, query.get("device") ?? undefined),
+    ...storages,
     files: browserFiles,
-    liveCountdown: createFakeLiveCountdown((call) =>
-      console.info("LiveCountdown", call),
+    liveCountdown: createFakeLiveCountdown(
+      storages.storage,
+      fakes.clock,
+      (call) => console.info("LiveCountdown", call),
     ),
     locale: {
       getTimeZone: () => getLocaleOptions().timeZone,

@@ -13,8 +13,8 @@ export interface LiveCountdownContent {
   url: string;
   /** `startsAt` to `endsAt` spans the whole progress bar. */
   startsAt: number;
-  /** Non-null while paused. `progress` is between 0 and 1. */
-  pause: { digits: string; progress: number } | null;
+  /** Non-null while paused. `remainingFraction` is between 0 and 1. */
+  pause: { digits: string; remainingFraction: number } | null;
   /** Shown before `endsAt`, and while paused. */
   caption: string;
   /** Replaces `caption` once `endsAt` passes. */

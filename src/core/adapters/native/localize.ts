@@ -1,0 +1,5 @@
+import { getTimeZone, uses24HourClock } from "react-native-localize";
+
+import type { DeviceLocale } from "../DeviceAdapters";
+
+export const deviceLocale: DeviceLocale = { getTimeZone, uses24HourClock };

@@ -1,0 +1,53 @@
+import Zeroconf from "react-native-zeroconf";
+
+import { logError, runInBackground } from "../../../logError";
+import type { ServiceDiscovery } from "./createWifiTransport";
+
+/** Declared as `_setcall._tcp` under `NSBonjourServices` in Info.plist. */
+const serviceType = { type: "setcall", protocol: "tcp" };
+
+/** Long enough for the user to read and answer the iOS prompt. */
+const AUTHORIZATION_TIMEOUT_SECONDS = 20;
+
+export const zeroconfDiscovery: ServiceDiscovery = {
+  async publish(screenId, port) {
+    const zeroconf = new Zeroconf();
+    // Publishing reports through promises, so it needs no event listeners.
+    zeroconf.removeDeviceListeners();
+    // The OS renames a service on a conflict, so the id also goes in TXT.
+    const { name } = await zeroconf.publishService({
+      ...serviceType,
+      name: screenId,
+      port,
+      txt: { id: screenId },
+    });
+    return () => runInBackground("Withdrawing the mDNS service", zeroconf.unpublishService(name));
+  },
+
+  browse(onScreen) {
+    const zeroconf = new Zeroconf();
+    zeroconf.on("error", (error) => logError("Browsing mDNS", error));
+    zeroconf.on("resolved", ({ ipv4: [host], port, txt }) => {
+      if (host && txt.id) {
+        onScreen(txt.id, { host, port });
+      }
+    });
+    zeroconf.scan(serviceType);
+    return () => {
+      zeroconf.stop();
+      zeroconf.removeDeviceListeners();
+    };
+  },
+};
+
+/** iOS only. The first call shows the Local Network prompt. */
+export async function isLocalNetworkAuthorized(): Promise<boolean> {
+  const zeroconf = new Zeroconf();
+  zeroconf.removeDeviceListeners();
+  const access = await zeroconf.checkLocalNetworkAccess({
+    ...serviceType,
+    timeout: AUTHORIZATION_TIMEOUT_SECONDS,
+  });
+  // "unknown" means that no network answered, which is not a refusal.
+  return access !== "denied";
+}
