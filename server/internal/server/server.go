@@ -21,6 +21,7 @@ import (
 	"setcall/server/internal/jobs"
 	"setcall/server/internal/mail"
 	"setcall/server/internal/postgres"
+	"setcall/server/internal/realtime"
 )
 
 const (
@@ -100,8 +101,13 @@ func (s *Server) startParts(ctx context.Context, settings config.Server) error {
 	))
 	registry := newMetricsRegistry(store.Pool())
 	authService := auth.NewService(store, mailer, s.logger, settings.TokenSecret)
+	sockets, err := s.startSockets(ctx, realtime.Dependencies{Store: store, Auth: authService, Spec: spec, Logger: s.logger}, registry)
+	if err != nil {
+		return err
+	}
 
 	mux := http.NewServeMux()
+	mux.Handle("/socket.io/", sockets)
 	mux.Handle("/", httpapi.NewRouter(httpapi.Dependencies{
 		Spec:            spec,
 		Store:           store,
@@ -110,7 +116,7 @@ func (s *Server) startParts(ctx context.Context, settings config.Server) error {
 		Metrics:         registry,
 		TrustedProxies:  settings.TrustedProxies,
 		UploadDirectory: settings.UploadDirectory,
-		CheckReadiness:  store.Pool().Ping,
+		CheckReadiness:  newReadinessCheck(store, sockets),
 	}))
 
 	if settings.MetricsAddress != "" {
