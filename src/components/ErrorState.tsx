@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "./EmptyState";
@@ -6,9 +7,10 @@ interface Props {
   onRetry(): void;
   title?: string;
   message?: string;
+  children?: ReactNode;
 }
 
-export function ErrorState({ onRetry, title, message }: Props) {
+export function ErrorState({ onRetry, title, message, children }: Props) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -16,6 +18,8 @@ export function ErrorState({ onRetry, title, message }: Props) {
       title={title ?? t("error.title")}
       message={message ?? t("error.message")}
       action={{ label: t("actions.retry"), icon: "refresh", onPress: onRetry }}
-    />
+    >
+      {children}
+    </EmptyState>
   );
 }

@@ -3,28 +3,29 @@ import { StyleSheet, View } from "react-native";
 import { radius, spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
-import { getToneColors, type Tone } from "./tone";
+import { Icon } from "./Icon";
+import { layoutStyles } from "./layoutStyles";
 
 interface Props {
-  icon: IconName;
-  title?: string;
+  title: string;
   message: string;
-  tone?: Tone;
 }
 
-/** An inline message that stays while its cause lasts. */
-export function Notice({ icon, title, message, tone = "primary" }: Props) {
-  const { foreground, container } = getToneColors(useAppTheme().colors, tone);
+/** A warning inside a form, such as an edit conflict. */
+export function Notice({ title, message }: Props) {
+  const { colors } = useAppTheme();
   return (
     <View
       accessible
       role="alert"
-      style={[styles.notice, { backgroundColor: container }]}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors.warningContainer }]}
     >
-      <Icon name={icon} size={20} color={foreground} />
-      <View style={styles.text}>
-        {title ? <AppText variant="titleSmall">{title}</AppText> : null}
+      <Icon name="alert-outline" size={20} color={colors.warning} />
+      <View style={layoutStyles.fill}>
+        <AppText variant="titleSmall" tone="warning">
+          {title}
+        </AppText>
         <AppText>{message}</AppText>
       </View>
     </View>
@@ -35,8 +36,7 @@ const styles = StyleSheet.create({
   notice: {
     borderRadius: radius.field,
     flexDirection: "row",
-    gap: spacing.md,
+    gap: spacing.sm,
     padding: spacing.md,
   },
-  text: { flex: 1, gap: spacing.xxs },
 });

@@ -2,9 +2,16 @@ import { getTextError } from "../../models/text";
 import { ApiError } from "../api/ApiError";
 import { i18n } from ".";
 
-/** Words for a failed HTTP call. A feature handles its own specific codes first. */
-export function getApiErrorMessage(error: unknown): string {
+/** Words for a failed HTTP call. `overrides` supplies a feature's own words for a code. */
+export function getApiErrorMessage(
+  error: unknown,
+  overrides: Partial<Record<ApiError["code"], string>> = {},
+): string {
   const code = error instanceof ApiError ? error.code : null;
+  const override = code && overrides[code];
+  if (override) {
+    return override;
+  }
   switch (code) {
     case "unreachable":
       return i18n.t("apiError.unreachable");

@@ -1,0 +1,138 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Sortable from "react-native-sortables";
+
+import { radius, sizes, spacing } from "../../../app/spacing";
+import { useAppTheme } from "../../../app/theme";
+import { timeTextStyle } from "../../../app/typography";
+import { AppText } from "../../../components/AppText";
+import { Icon } from "../../../components/Icon";
+import { layoutStyles } from "../../../components/layoutStyles";
+import { Touchable } from "../../../components/Touchable";
+import { useTimeFormatter } from "../../../hooks/useTimeFormatter";
+import { isLive, isPending } from "../../../models/stageSets";
+import type { OrderRow } from "../services/orderRows";
+import { LiveSetFrame } from "./LiveSetFrame";
+import { ScheduleNote } from "./ScheduleNote";
+import { SetDetails } from "./SetDetails";
+
+interface Props extends OrderRow {
+  timeColumnWidth: number;
+  onOpen(setId: string): void;
+  onMove(setId: string, offset: number): void;
+}
+
+export const SetRow = memo(function SetRowContent({
+  gapMinutes,
+  timeColumnWidth,
+  onOpen,
+  onMove,
+  ...detailsProps
+}: Props) {
+  const { t } = useTranslation("runningOrder");
+  const { colors } = useAppTheme();
+  const formatTime = useTimeFormatter();
+  const { set } = detailsProps;
+  const isDone = set.state === "done";
+  const tone = isDone ? "muted" : "default";
+  const moveActions = [
+    { name: "moveUp", label: t("row.moveUp") },
+    { name: "moveDown", label: t("row.moveDown") },
+  ];
+
+  function getGapText(minutes: number) {
+    return minutes === 0
+      ? t("gap.none")
+      : t(minutes < 0 ? "gap.overlap" : "gap.changeover", {
+          count: Math.abs(minutes),
+        });
+  }
+
+  return (
+    <View role="listitem">
+      <View style={[styles.gap, { marginStart: timeColumnWidth + spacing.md }]}>
+        {gapMinutes !== null && (
+          <ScheduleNote
+            text={getGapText(gapMinutes)}
+            isWarning={gapMinutes < 0}
+          />
+        )}
+      </View>
+      <View
+        style={[styles.row, !isDone && { backgroundColor: colors.surface }]}
+      >
+        <Touchable
+          accessibilityActions={isPending(set) ? moveActions : undefined}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onMove(set.id, nativeEvent.actionName === "moveUp" ? -1 : 1)
+          }
+          onPress={() => onOpen(set.id)}
+          style={styles.body}
+        >
+          <AppText
+            variant="titleMedium"
+            tone={tone}
+            style={[timeTextStyle, styles.time, { width: timeColumnWidth }]}
+          >
+            {formatTime(set.plannedStart)}
+          </AppText>
+          <View style={layoutStyles.fill}>
+            <AppText variant="titleMedium" tone={tone} numberOfLines={2}>
+              {set.artist}
+            </AppText>
+            <SetDetails {...detailsProps} />
+          </View>
+        </Touchable>
+        {isLive(set) && <LiveSetFrame set={set} />}
+        <Sortable.Handle mode={isPending(set) ? "draggable" : "fixed-order"}>
+          {isPending(set) && (
+            <View
+              role="img"
+              aria-label={t("row.drag", { artist: set.artist })}
+              style={styles.handle}
+            >
+              <Icon
+                name="drag-horizontal-variant"
+                color={colors.onSurfaceVariant}
+              />
+            </View>
+          )}
+          {isDone && (
+            <View style={styles.handle}>
+              <Icon
+                name={set.startedAt ? "check" : "skip-next-outline"}
+                color={colors.onSurfaceVariant}
+              />
+            </View>
+          )}
+        </Sortable.Handle>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  gap: { paddingVertical: spacing.xs + spacing.xxs },
+  row: {
+    alignItems: "center",
+    borderRadius: radius.button,
+    flexDirection: "row",
+  },
+  body: {
+    alignItems: "center",
+    flex: 1,
+    flexDirection: "row",
+    minHeight: sizes.control,
+    padding: spacing.sm + spacing.xxs,
+    paddingEnd: spacing.xs,
+    paddingStart: spacing.md,
+  },
+  time: { fontSize: 18 },
+  handle: {
+    alignItems: "center",
+    height: sizes.control,
+    justifyContent: "center",
+    width: sizes.control,
+  },
+});
