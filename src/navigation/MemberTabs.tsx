@@ -2,10 +2,15 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { ErrorBoundary } from "../components/ErrorBoundary";
+import { openShowIdAtom } from "../core/state/show";
+import { RunningOrderScreen } from "../features/runningOrder/screens/RunningOrderScreen";
+import { ShowsScreen } from "../features/shows/screens/ShowsScreen";
+import { useDroppedNoticeToasts } from "../hooks/useDroppedNoticeToasts";
 import { TabBar } from "./TabBar";
 import type { MemberTabParamList } from "./types";
 
@@ -21,15 +26,18 @@ function renderErrorBoundary({ children }: { children: ReactNode }) {
 }
 
 export function MemberTabs() {
+  const hasOpenShow = useAtomValue(openShowIdAtom) !== null;
+  useDroppedNoticeToasts();
   return (
     <Tab.Navigator
+      initialRouteName={hasOpenShow ? "Run" : "Shows"}
       tabBar={renderTabBar}
       screenLayout={renderErrorBoundary}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Shows" component={View} />
+      <Tab.Screen name="Shows" component={ShowsScreen} />
       <Tab.Screen name="Run" component={View} />
-      <Tab.Screen name="Order" component={View} />
+      <Tab.Screen name="Order" component={RunningOrderScreen} />
       <Tab.Screen name="Screens" component={View} />
       <Tab.Screen name="Emergency" component={View} />
     </Tab.Navigator>

@@ -5,6 +5,8 @@ import type {
 } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { ShowSummary } from "../models/protocol";
+
 export type MemberTabParamList = {
   Shows: undefined;
   /** `stageId` names the card to scroll to. */
@@ -28,6 +30,14 @@ type MemberParamList = {
   HelpInbox: undefined;
   Settings: undefined;
   About: undefined;
+  NewShow: undefined;
+  EditShow: { showId: string };
+  ShowMenu: { show: ShowSummary };
+  DuplicateShow: { show: ShowSummary };
+  OrderMenu: { showId: string; stageId: string };
+  ShiftTimes: { showId: string; stageId: string };
+  /** Without `setId` the form adds a set. */
+  SetForm: { stageId: string; setId?: string };
 };
 
 type PairedScreenParamList = {
