@@ -1,0 +1,43 @@
+import { MINUTE_MS, parseInstant } from "../../models/instant";
+import type { HelpRequest } from "../../models/protocol";
+import { normalizeText } from "../../models/text";
+
+const RATE_LIMIT_WINDOW_MS = MINUTE_MS;
+const MAX_REQUEST_COUNT_PER_WINDOW = 3;
+
+export type HelpStatus = "notSent" | "sent" | "noCrew" | "acknowledged";
+
+export function getHelpStatus(
+  request: HelpRequest,
+  {
+    isPending,
+    isDeliveryOverdue,
+  }: { isPending: boolean; isDeliveryOverdue: boolean },
+): HelpStatus {
+  if (request.state !== "open") return "acknowledged";
+  if (request.isDelivered) return "sent";
+  if (isPending) return "notSent";
+  return isDeliveryOverdue ? "noCrew" : "sent";
+}
+
+/** Why a new request would flood the crew, given this screen's unresolved `requests`. */
+export function getHelpRefusal(
+  requests: HelpRequest[],
+  reason: string,
+  nowMs: number,
+): "duplicate" | "tooFrequent" | null {
+  const recentRequests = requests.filter(
+    ({ createdAt }) => nowMs - parseInstant(createdAt) < RATE_LIMIT_WINDOW_MS,
+  );
+  const comparedReason = normalizeText(reason).toLowerCase();
+  if (
+    recentRequests.some(
+      (request) => request.reason.toLowerCase() === comparedReason,
+    )
+  ) {
+    return "duplicate";
+  }
+  return recentRequests.length >= MAX_REQUEST_COUNT_PER_WINDOW
+    ? "tooFrequent"
+    : null;
+}
