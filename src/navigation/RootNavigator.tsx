@@ -2,12 +2,19 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { sessionAtom } from "../core/state/session";
 import { SignInCodeScreen } from "../features/auth/screens/SignInCodeScreen";
 import { SignInScreen } from "../features/auth/screens/SignInScreen";
 import { WelcomeScreen } from "../features/auth/screens/WelcomeScreen";
+import { CueSheetScreen } from "../features/cues/screens/CueSheetScreen";
+import { DisplayScreen } from "../features/display/screens/DisplayScreen";
+import { EnterPairCodeScreen } from "../features/display/screens/EnterPairCodeScreen";
+import { UnpairedScreen } from "../features/display/screens/UnpairedScreen";
+import { FreeTimerScreen } from "../features/freeTimer/screens/FreeTimerScreen";
 import { OrderMenuScreen } from "../features/runningOrder/screens/OrderMenuScreen";
 import { SetFormScreen } from "../features/runningOrder/screens/SetFormScreen";
 import { ShiftTimesScreen } from "../features/runningOrder/screens/ShiftTimesScreen";
@@ -31,6 +38,13 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: "transparent" },
 };
 
+const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  animation: "fade",
+  autoHideHomeIndicator: true,
+  navigationBarHidden: true,
+  statusBarHidden: true,
+};
+
 function renderRouteFrame({ children }: { children: ReactNode }) {
   return <RouteFrame>{children}</RouteFrame>;
 }
@@ -40,6 +54,9 @@ interface Props {
 }
 
 export function RootNavigator({ sessionKind }: Props) {
+  const session = useAtomValue(sessionAtom);
+  const wasUnpaired =
+    session.kind === "signedOut" && session.ending?.kind === "screen";
   return (
     <Stack.Navigator
       screenLayout={renderRouteFrame}
@@ -47,7 +64,16 @@ export function RootNavigator({ sessionKind }: Props) {
     >
       {sessionKind === "signedOut" && (
         <Stack.Group>
+          {/* A group opens on its first route. */}
+          {wasUnpaired && (
+            <Stack.Screen
+              name="Unpaired"
+              component={UnpairedScreen}
+              options={FULL_SCREEN_OPTIONS}
+            />
+          )}
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="EnterPairCode" component={EnterPairCodeScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
         </Stack.Group>
@@ -56,6 +82,11 @@ export function RootNavigator({ sessionKind }: Props) {
         <Stack.Group>
           <Stack.Screen name="MemberTabs" component={MemberTabs} />
           <Stack.Screen name="ActionQueue" component={View} />
+          <Stack.Screen
+            name="CueSheet"
+            component={CueSheetScreen}
+            options={SHEET_OPTIONS}
+          />
           <Stack.Screen name="HelpInbox" component={View} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
@@ -75,12 +106,16 @@ export function RootNavigator({ sessionKind }: Props) {
       )}
       {sessionKind === "screen" && (
         <Stack.Group>
-          <Stack.Screen name="Display" component={View} />
+          <Stack.Screen
+            name="Display"
+            component={DisplayScreen}
+            options={FULL_SCREEN_OPTIONS}
+          />
         </Stack.Group>
       )}
       {sessionKind !== "screen" && (
         <Stack.Group navigationKey={sessionKind}>
-          <Stack.Screen name="FreeTimer" component={View} />
+          <Stack.Screen name="FreeTimer" component={FreeTimerScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

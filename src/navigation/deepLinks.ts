@@ -10,6 +10,7 @@ const URL_PREFIX = "setcall://";
 
 const LINKING_CONFIG: LinkingOptions<RootStackParamList>["config"] = {
   screens: {
+    CueSheet: "cues/:stageId",
     FreeTimer: "timer",
     HelpInbox: "help",
     MemberTabs: {

@@ -18,7 +18,9 @@ export type MemberTabParamList = {
 };
 
 type SignedOutParamList = {
+  Unpaired: undefined;
   Welcome: undefined;
+  EnterPairCode: undefined;
   SignIn: undefined;
   /** `sentAtMs` is on the device's clock, and absent for an earlier request's code. */
   SignInCode: { email: string; sentAtMs?: number };
@@ -27,6 +29,7 @@ type SignedOutParamList = {
 type MemberParamList = {
   MemberTabs: NavigatorScreenParams<MemberTabParamList> | undefined;
   ActionQueue: undefined;
+  CueSheet: { stageId: string };
   HelpInbox: undefined;
   Settings: undefined;
   About: undefined;

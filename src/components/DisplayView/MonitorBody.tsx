@@ -2,8 +2,8 @@ import { StyleSheet } from "react-native";
 
 import type { DisplayCue, DisplayStage } from "../../models/protocol";
 import { getStageActivity } from "../../models/stageActivity";
-import { ActivityCountdown } from "./ActivityCountdown";
 import { CountdownProgress } from "../CountdownProgress";
+import { ActivityCountdown } from "./ActivityCountdown";
 import { CuePanel } from "./CuePanel";
 import { DisplayHeader } from "./DisplayHeader";
 import type { DisplayLayout } from "./displayLayout";

@@ -61,7 +61,7 @@ export function WelcomeScreen() {
             label={t("welcome.useAsScreen")}
             icon="monitor"
             variant="text"
-            onPress={() => navigation.navigate("PairScreen")}
+            onPress={() => navigation.navigate("EnterPairCode")}
           />
         </View>
       </ScrollView>
