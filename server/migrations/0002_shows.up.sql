@@ -56,6 +56,8 @@ CREATE TABLE cues (
     screen_id uuid,
     sent_by uuid NOT NULL REFERENCES members,
     sent_at timestamptz NOT NULL,
+    -- True once the cue's screen has moved to another stage.
+    is_discarded boolean NOT NULL DEFAULT false,
     CONSTRAINT cues_text_matches_kind CHECK ((kind = 'custom') = (text IS NOT NULL)),
     CONSTRAINT cues_screen_id_matches_kind CHECK (screen_id IS NULL OR kind IN ('flash', 'blackout', 'clear'))
 );

@@ -27,6 +27,19 @@ func (h *handler) PairScreen(ctx context.Context, request api.PairScreenRequestO
 	return api.PairScreen200JSONResponse{Token: token, Screen: screen}, err
 }
 
+func (h *handler) UpdateScreen(ctx context.Context, request api.UpdateScreenRequestObject) (_ api.UpdateScreenResponseObject, err error) {
+	if request.Body.Name, err = show.NormalizeText("name", request.Body.Name, show.MaxShortTextLength); err != nil {
+		return nil, err
+	}
+	screen, err := h.store.UpdateScreen(ctx, getPrincipal(ctx).OrganizationID, request.ScreenID, *request.Body)
+	return api.UpdateScreen200JSONResponse(screen), err
+}
+
+func (h *handler) MoveScreens(ctx context.Context, request api.MoveScreensRequestObject) (api.MoveScreensResponseObject, error) {
+	movedCount, unmatchedNames, err := h.store.MoveScreens(ctx, getPrincipal(ctx).OrganizationID, request.Body.FromShowID, request.ShowID)
+	return api.MoveScreens200JSONResponse{MovedCount: movedCount, UnmatchedScreenNames: unmatchedNames}, err
+}
+
 func (h *handler) DeleteScreen(ctx context.Context, request api.DeleteScreenRequestObject) (api.DeleteScreenResponseObject, error) {
 	return api.DeleteScreen204Response{}, h.store.UnpairScreen(ctx, getPrincipal(ctx).OrganizationID, request.ScreenID)
 }

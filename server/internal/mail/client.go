@@ -6,6 +6,7 @@ import (
 	"net/netip"
 	"net/url"
 	"strconv"
+	"strings"
 
 	gomail "github.com/wneessen/go-mail"
 )
@@ -40,7 +41,8 @@ func newSMTPClient(rawURL string) (*gomail.Client, error) {
 		password, _ := smtpURL.User.Password()
 		options = append(options, gomail.WithSMTPAuth(authType), gomail.WithUsername(smtpURL.User.Username()), gomail.WithPassword(password))
 	}
-	return gomail.NewClient(smtpURL.Hostname(), options...)
+	// go-mail joins the host and port itself, so an IPv6 host keeps its brackets.
+	return gomail.NewClient(strings.TrimSuffix(smtpURL.Host, ":"+smtpURL.Port()), options...)
 }
 
 func isLoopback(host string) bool {

@@ -32,7 +32,7 @@ func getLatestCuesSQL(stageCondition, screenCondition string) string {
 		UNION ALL
 		SELECT ` + cueColumns + `
 		FROM (SELECT id, stage_id FROM paired_screens WHERE ` + screenCondition + `) AS screen,
-			LATERAL (SELECT * FROM cues WHERE screen_id = screen.id AND stage_id = screen.stage_id AND ` + latest + `) AS cues`
+			LATERAL (SELECT * FROM cues WHERE screen_id = screen.id AND stage_id = screen.stage_id AND NOT is_discarded AND ` + latest + `) AS cues`
 }
 
 // SendCue applies cue.send and returns the events of its acknowledgement.

@@ -74,6 +74,9 @@ func (s *Store) RevokeOtherSessions(ctx context.Context, member api.Member, kept
 // revokeSessions also replaces the organization's link keys, because the revoked
 // devices hold them and could otherwise still drive screens over the local link.
 func revokeSessions(ctx context.Context, tx pgx.Tx, organizationID, memberID, keptSessionID uuid.UUID) (revokedCount int, err error) {
+	if err := lockOrganization(ctx, tx, organizationID); err != nil {
+		return 0, err
+	}
 	sessionIDs, err := queryIDs(ctx, tx, `
 		UPDATE sessions SET revoked_at = now()
 		WHERE member_id = $1 AND id <> $2 AND revoked_at IS NULL RETURNING id`, memberID, keptSessionID)
@@ -81,9 +84,7 @@ func revokeSessions(ctx context.Context, tx pgx.Tx, organizationID, memberID, ke
 		return 0, err
 	}
 	screenIDs, err := queryIDs(ctx, tx, `
-		UPDATE screens SET link_key = DEFAULT
-		WHERE id IN (SELECT id FROM paired_screens WHERE org_id = $1 ORDER BY id FOR NO KEY UPDATE)
-		RETURNING id`, organizationID)
+		UPDATE screens SET link_key = DEFAULT WHERE id IN (SELECT id FROM paired_screens WHERE org_id = $1) RETURNING id`, organizationID)
 	if err != nil {
 		return 0, err
 	}

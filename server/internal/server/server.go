@@ -98,6 +98,7 @@ func (s *Server) startParts(ctx context.Context, settings config.Server) error {
 	}
 	s.deferStop(jobs.Start(s.logger, jobInterval,
 		jobs.Job{Name: "delete expired credentials", Run: store.DeleteExpiredCredentials},
+		jobs.Job{Name: "clear old emergencies", Run: store.ClearOldEmergencies},
 	))
 	registry := newMetricsRegistry(store.Pool())
 	authService := auth.NewService(store, mailer, s.logger, settings.TokenSecret)
