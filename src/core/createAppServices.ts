@@ -3,9 +3,14 @@ import { createStore } from "jotai";
 import { v4 as createUuid } from "uuid";
 
 import type { DeviceAdapters } from "./adapters/DeviceAdapters";
+import { combineSubscriptions } from "./adapters/subscription";
 import { type Api, createApi } from "./api/createApi";
 import { createQueryClient } from "./api/createQueryClient";
 import type { CoreContext } from "./CoreContext";
+import {
+  createLocalLinkService,
+  type LocalLinkService,
+} from "./localLink/createLocalLinkService";
 import {
   createSessionService,
   type SessionService,
@@ -20,6 +25,7 @@ const UUID_BYTE_COUNT = 16;
 
 export interface AppServices extends CoreContext {
   api: Api;
+  localLink: LocalLinkService;
   queryClient: QueryClient;
   session: SessionService;
   sync: SyncService;
@@ -40,7 +46,9 @@ export function createAppServices(adapters: DeviceAdapters): AppServices {
   };
 
   const session: SessionService = createSessionService(context, () => api, {
-    connect: (token) => engine.connect(token),
+    connect(token) {
+      return combineSubscriptions(engine.connect(token), localLink.connect());
+    },
     eraseOrganizationData() {
       queryClient.clear();
       return eraseOrganizationData(store, engine);
@@ -48,11 +56,13 @@ export function createAppServices(adapters: DeviceAdapters): AppServices {
   });
   const api = createApi(adapters.server.http, session);
   const engine = createSyncEngine(context, session.onUnauthorized);
+  const localLink = createLocalLinkService(context, engine.queue, api);
   const queryClient = createQueryClient(store, engine);
 
   return {
     ...context,
     api,
+    localLink,
     queryClient,
     session,
     sync: createSyncService(context, engine),

@@ -8,7 +8,6 @@ import { findStage, type ShowState } from "./ShowState";
 /** The unconfirmed part of one operator's state, as a screen holds it from the local link. */
 export interface OperatorOverlay {
   deviceId: string;
-  memberId: string;
   actions: Action[];
   /** The other confirmed stages that `actions` moves sets to or from. */
   relatedStages: Stage[];
@@ -38,6 +37,7 @@ export function applyOverlays(
   );
   return overlays
     .flatMap(({ helpRequests }) => helpRequests)
+    .filter(({ id }) => state.helpRequests.some((request) => request.id === id))
     .reduce(mergeHelpRequest, {
       ...nextState,
       stages: nextState.stages.slice(0, state.stages.length),
@@ -58,15 +58,15 @@ export function removeOverlayActions(
   }));
 }
 
-/** "Resync": drops the set and order commands of every member except `memberId`. */
-export function removeOtherMembersCommands(
+/** "Resync": drops the set and order commands of every device except `deviceId`. */
+export function removeOtherDevicesCommands(
   overlays: OperatorOverlay[],
-  memberId: string,
+  deviceId: string | null,
 ): OperatorOverlay[] {
   return removeOverlayActions(
     overlays,
     ({ name }, overlay) =>
-      overlay.memberId !== memberId &&
+      overlay.deviceId !== deviceId &&
       (name === "set.command" || name === "order.command"),
   );
 }

@@ -246,7 +246,6 @@ export const actionSchema: z.ZodType<Action> = z.discriminatedUnion("name", [
 
 export const operatorOverlaySchema: z.ZodType<OperatorOverlay> = z.object({
   deviceId: id,
-  memberId: id,
   actions: z.array(actionSchema),
   relatedStages: z.array(stageSchema),
   helpRequests: z.array(helpRequestSchema),

@@ -17,3 +17,9 @@ export function createEmitter<Value = void>(): Emitter<Value> {
     },
   };
 }
+
+export function combineSubscriptions(
+  ...unsubscribeFunctions: Unsubscribe[]
+): Unsubscribe {
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}

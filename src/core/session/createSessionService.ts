@@ -2,7 +2,10 @@ import { z } from "zod";
 
 import type { ApiErrorBody } from "../../models/protocol";
 import { memberSchema, screenIdentitySchema } from "../../models/schemas";
-import type { Unsubscribe } from "../adapters/subscription";
+import {
+  combineSubscriptions,
+  type Unsubscribe,
+} from "../adapters/subscription";
 import type { Api } from "../api/createApi";
 import type { CoreContext } from "../CoreContext";
 import { runInBackground } from "../logError";
@@ -24,7 +27,7 @@ const storedSessionSchema = z.object({
 
 interface SessionHooks {
   /** Starts whatever runs for the length of a session. */
-  connect(token: string, kind: ActiveSession["kind"]): Unsubscribe;
+  connect(token: string): Unsubscribe;
   eraseOrganizationData(): Promise<void>;
 }
 
@@ -59,7 +62,7 @@ export function createSessionService(
 
   function activate(token: string, session: ActiveSession): void {
     store.set(sessionAtom, session);
-    const stopConnection = hooks.connect(token, session.kind);
+    const stopConnection = hooks.connect(token);
     const stopStoring = store.sub(sessionAtom, () => {
       const updatedSession = store.get(sessionAtom);
       if (updatedSession.kind !== "member" && updatedSession.kind !== "screen")
@@ -72,7 +75,7 @@ export function createSessionService(
     current = {
       token,
       kind: session.kind,
-      disconnect: () => [stopStoring, stopConnection].forEach((stop) => stop()),
+      disconnect: combineSubscriptions(stopStoring, stopConnection),
     };
   }
 

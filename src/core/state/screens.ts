@@ -16,6 +16,7 @@ export type ServerScreenStatus = Pick<
 export interface LocalScreenStatus {
   report: ScreenReport | null;
   hasServerLink: boolean;
+  isLinked: boolean;
   /** When the screen was last heard, once it has been silent for too long. Null until then. */
   silentSinceMs: number | null;
 }
@@ -61,7 +62,12 @@ function mergeStatuses(
 ): ServerScreenStatus {
   const isOnInternet = server?.link === "internet";
   const lastSeenAt = server?.lastSeenAt ?? NEVER_SEEN_AT;
-  if (local && local.silentSinceMs === null) {
+  // A link that just closed still counts, unless the server has fresher news of the screen.
+  if (
+    local?.isLinked ||
+    (local?.silentSinceMs === null &&
+      !(isOnline && isOnInternet && local.hasServerLink))
+  ) {
     const link =
       isOnline && isOnInternet && local.hasServerLink ? "internet" : "local";
     return { link, lastSeenAt, report: local.report ?? server?.report ?? null };

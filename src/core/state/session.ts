@@ -40,3 +40,9 @@ export function getScreenDetails({
 }: ScreenDetails): ScreenDetails {
   return { id, name, role, stageId, stageName, showId, linkKey };
 }
+
+/** This device as a paired screen. Null in any other session. */
+export const ownScreenAtom = atom((get) => {
+  const session = get(sessionAtom);
+  return session.kind === "screen" ? session.screen : null;
+});

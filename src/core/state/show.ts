@@ -6,7 +6,7 @@ import {
   applyOverlays,
   type OperatorOverlay,
 } from "../../models/OperatorOverlay";
-import { EMPTY_SHOW_STATE } from "../../models/ShowState";
+import { EMPTY_SHOW_STATE, type ShowState } from "../../models/ShowState";
 import { releasedActionsAtom } from "./queue";
 import { pairedScreensAtom } from "./screens";
 import { sessionAtom } from "./session";
@@ -17,6 +17,15 @@ export const openShowIdAtom = atom<string | null>(null);
 
 /** On a screen: what each operator has sent over the local link. */
 export const operatorOverlaysAtom = atom<OperatorOverlay[]>([]);
+
+/** Writes both at once, so that an action is never drawn as neither pending nor confirmed. */
+export const receiveLinkedStateAtom = atom(
+  null,
+  (_get, set, state: ShowState, overlays: OperatorOverlay[]) => {
+    set(confirmedStateAtom, state);
+    set(operatorOverlaysAtom, overlays);
+  },
+);
 
 /** A member's previous show stays stored until the next one loads, so it can be reopened offline. */
 const openStateAtom = atom((get) => {

@@ -1,7 +1,7 @@
 import type { ServerEvent } from "../../models/applyEvent";
 import { parseInstant } from "../../models/instant";
 import {
-  removeOtherMembersCommands,
+  removeOtherDevicesCommands,
   removeOverlayActions,
 } from "../../models/OperatorOverlay";
 import type {
@@ -10,6 +10,7 @@ import type {
   ErrorAcknowledgement,
 } from "../../models/protocol";
 import {
+  combineSubscriptions,
   createEmitter,
   type Emitter,
   type Unsubscribe,
@@ -71,8 +72,9 @@ export function createSyncEngine(
     const { name, payload } = event;
     if (name === "screen.status") applyScreenStatus(store, payload);
     if (name === "screen.resync") {
+      // The sender reached the server, so none of its own commands is pending.
       store.set(operatorOverlaysAtom, (overlays) =>
-        removeOtherMembersCommands(overlays, payload.memberId),
+        removeOtherDevicesCommands(overlays, null),
       );
     }
     if (name === "order.changed") {
@@ -127,15 +129,14 @@ export function createSyncEngine(
     isSocketReady: connection.isReady,
     connect(token) {
       connection.start(token);
-      const stopFunctions = [
+      return combineSubscriptions(
         connection.stop,
         watchWallClock(context, checkConnection),
         adapters.network.subscribe(checkConnection),
         adapters.appActivity.subscribe(
           (isForeground) => isForeground && checkConnection(),
         ),
-      ];
-      return () => stopFunctions.forEach((stop) => stop());
+      );
     },
   };
 }

@@ -1,0 +1,66 @@
+import { SCREEN_SILENCE_TIMEOUT_MS } from "../../models/limits";
+import type { CoreContext } from "../CoreContext";
+import {
+  type LocalScreenStatus,
+  localScreenStatusesAtom,
+} from "../state/screens";
+import type { ScreenMessage } from "./messages";
+
+export interface LocalPresence {
+  recordMessage(screenId: string, message: ScreenMessage): void;
+  /** From now on the server's report of this screen, if it has one, is the fresher. */
+  recordUnlinked(screenId: string): void;
+  markSilentScreens(): void;
+  clear(): void;
+}
+
+/** Keeps `localScreenStatusesAtom` from what linked screens send. */
+export function createLocalPresence({
+  store,
+  clock,
+}: CoreContext): LocalPresence {
+  const lastHeardTimesMs = new Map<string, number>();
+
+  function updateStatus(
+    screenId: string,
+    changes: Partial<LocalScreenStatus>,
+  ): void {
+    store.set(localScreenStatusesAtom, (statuses) => ({
+      ...statuses,
+      [screenId]: {
+        report: null,
+        hasServerLink: false,
+        isLinked: true,
+        silentSinceMs: null,
+        ...statuses[screenId],
+        ...changes,
+      },
+    }));
+  }
+
+  return {
+    recordMessage(screenId, message) {
+      lastHeardTimesMs.set(screenId, clock.getNowMs());
+      if (message.type === "status") {
+        updateStatus(screenId, {
+          report: message.report,
+          hasServerLink: message.hasServerLink,
+          isLinked: true,
+          silentSinceMs: null,
+        });
+      }
+    },
+    recordUnlinked(screenId) {
+      if (store.get(localScreenStatusesAtom)[screenId])
+        updateStatus(screenId, { isLinked: false });
+    },
+    markSilentScreens() {
+      lastHeardTimesMs.forEach((lastHeardMs, screenId) => {
+        if (clock.getNowMs() - lastHeardMs <= SCREEN_SILENCE_TIMEOUT_MS) return;
+        lastHeardTimesMs.delete(screenId);
+        updateStatus(screenId, { isLinked: false, silentSinceMs: lastHeardMs });
+      });
+    },
+    clear: () => store.set(localScreenStatusesAtom, {}),
+  };
+}
