@@ -1,0 +1,185 @@
+package importer
+
+import (
+	"archive/zip"
+	"bytes"
+	"cmp"
+	"errors"
+	"fmt"
+	"math"
+	"strconv"
+	"strings"
+	"time"
+
+	"github.com/xuri/excelize/v2"
+
+	"setcall/server/internal/apierror"
+)
+
+const (
+	maxSheetCount = 100
+	// A spreadsheet stores times as days. Smaller values are times of day or
+	// durations, and larger ones are dates.
+	minDateSerial = 10_000
+	maxDateSerial = 100_000
+)
+
+var errWorkbookTooLarge = apierror.TooLarge.WithMessage("The workbook expands to more than the limit of %d MiB.", maxExpandedBytes>>20)
+
+type workbookReader struct {
+	file       *excelize.File
+	isDate1904 bool
+	cellCount  int
+}
+
+func readWorkbook(data []byte, day showDay) (result table, err error) {
+	if err := checkExpandedSize(data); err != nil {
+		return table{}, err
+	}
+	// Equal limits keep excelize from writing temporary files.
+	file, err := excelize.OpenReader(bytes.NewReader(data), excelize.Options{UnzipSizeLimit: maxExpandedBytes, UnzipXMLSizeLimit: maxExpandedBytes})
+	if err != nil {
+		return table{}, errFileFormat
+	}
+	defer func() { err = errors.Join(err, file.Close()) }()
+
+	properties, err := file.GetWorkbookProps()
+	if err != nil {
+		return table{}, errFileFormat
+	}
+	reader := workbookReader{file: file, isDate1904: properties.Date1904 != nil && *properties.Date1904}
+	sheetName, notices, err := reader.chooseSheet(day)
+	if err != nil {
+		return table{}, err
+	}
+	records, err := reader.readRecords(sheetName, maxRecordCount+1)
+	if err != nil {
+		return table{}, err
+	}
+	if len(records) > maxRecordCount {
+		return table{}, errTooManyRows
+	}
+	result, err = buildTable(records)
+	result.notices = notices
+	return result, err
+}
+
+// checkExpandedSize trusts the declared sizes, which archive/zip enforces on read.
+func checkExpandedSize(data []byte) error {
+	archive, err := zip.NewReader(bytes.NewReader(data), int64(len(data)))
+	if err != nil {
+		return errFileFormat
+	}
+	remainingBytes := uint64(maxExpandedBytes)
+	for _, entry := range archive.File {
+		if entry.UncompressedSize64 > remainingBytes {
+			return errWorkbookTooLarge
+		}
+		remainingBytes -= entry.UncompressedSize64
+	}
+	return nil
+}
+
+// chooseSheet prefers, among the visible sheets with a valid header, one named
+// for the show's day, and then the first. The notices name the others.
+func (r *workbookReader) chooseSheet(day showDay) (sheetName string, notices []string, err error) {
+	sheetNames := r.file.GetSheetList()
+	if len(sheetNames) > maxSheetCount {
+		return "", nil, apierror.TooLarge.WithMessage("The workbook has more than the limit of %d sheets.", maxSheetCount)
+	}
+	var firstName, dayName string
+	var validNames []string
+	for _, name := range sheetNames {
+		if isVisible, err := r.file.GetSheetVisible(name); err != nil || !isVisible {
+			continue
+		}
+		records, err := r.readRecords(name, maxTitleRowCount)
+		if err != nil {
+			return "", nil, err
+		}
+		if len(records) == 0 {
+			continue
+		}
+		firstName = cmp.Or(firstName, name)
+		if header, _ := findHeader(records); header.hasRequiredColumns() {
+			validNames = append(validNames, name)
+			if date, err := parseDate(name, day.date, unknownOrder); err == nil && date.Equal(day.date) {
+				dayName = cmp.Or(dayName, name)
+			}
+		}
+	}
+	if firstName == "" {
+		return "", nil, errEmptyFile
+	}
+	if len(validNames) == 0 {
+		return firstName, nil, nil
+	}
+	sheetName = cmp.Or(dayName, validNames[0])
+	if len(validNames) > 1 {
+		notices = append(notices, fmt.Sprintf("Only the sheet %s was read, out of %s. Paste another sheet's rows to import them.", quoteValue(sheetName), quoteValues(validNames)))
+	}
+	return sheetName, notices, nil
+}
+
+// readRecords reads the sheet twice in step, because only the stored and the
+// displayed value together tell the time 0.5 (noon) from the number 0.5.
+func (r *workbookReader) readRecords(sheetName string, maxCount int) (records []record, err error) {
+	storedRows, err := r.file.Rows(sheetName)
+	if err != nil {
+		return nil, errFileFormat
+	}
+	displayedRows, err := r.file.Rows(sheetName)
+	if err != nil {
+		return nil, errFileFormat
+	}
+	defer func() { err = errors.Join(err, storedRows.Close(), displayedRows.Close()) }()
+
+	for lineNumber := 1; len(records) < maxCount && storedRows.Next() && displayedRows.Next(); lineNumber++ {
+		storedCells, storedErr := storedRows.Columns(excelize.Options{RawCellValue: true})
+		cells, displayedErr := displayedRows.Columns()
+		if storedErr != nil || displayedErr != nil || lineNumber > excelize.TotalRows {
+			return nil, errFileFormat
+		}
+		if r.cellCount += len(storedCells); r.cellCount > maxCellCount {
+			return nil, errTooManyCells
+		}
+		for index := range min(len(cells), len(storedCells)) {
+			cells[index] = r.formatCell(storedCells[index], cells[index])
+		}
+		records = appendRecord(records, lineNumber, cells)
+	}
+	if storedRows.Error() != nil {
+		return nil, errFileFormat
+	}
+	return records, nil
+}
+
+// formatCell rewrites date and time cells in a form that does not depend on the
+// author's locale.
+func (r *workbookReader) formatCell(storedValue, displayedValue string) string {
+	serial, err := strconv.ParseFloat(storedValue, 64)
+	if _, displayedErr := strconv.ParseFloat(displayedValue, 64); err != nil || displayedErr == nil {
+		return displayedValue
+	}
+	switch {
+	case serial >= minDateSerial && serial < maxDateSerial:
+		value := convertDateSerial(serial, r.isDate1904)
+		if serial == math.Trunc(serial) && !strings.Contains(displayedValue, ":") {
+			return value.Format(time.DateOnly)
+		}
+		return value.Format(time.DateTime)
+	case serial >= 0 && serial < minDateSerial && strings.ContainsAny(displayedValue, ":/-"):
+		return formatHoursAndMinutes(int(math.Round(serial * secondsPerDay)))
+	default:
+		return displayedValue
+	}
+}
+
+// convertDateSerial rounds to seconds, because a serial is a binary fraction.
+func convertDateSerial(serial float64, isDate1904 bool) time.Time {
+	epoch := time.Date(1899, time.December, 30, 0, 0, 0, 0, time.UTC)
+	if isDate1904 {
+		epoch = time.Date(1904, time.January, 1, 0, 0, 0, 0, time.UTC)
+	}
+	return epoch.Add(time.Duration(math.Round(serial*secondsPerDay)) * time.Second)
+}

@@ -1,0 +1,2 @@
+DROP INDEX action_log_activity_index;
+DROP TABLE imports;
