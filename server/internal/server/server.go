@@ -22,6 +22,7 @@ import (
 	"setcall/server/internal/mail"
 	"setcall/server/internal/postgres"
 	"setcall/server/internal/realtime"
+	"setcall/server/internal/uploads"
 )
 
 const (
@@ -29,6 +30,8 @@ const (
 	idleTimeout       = 2 * time.Minute
 	maxHeaderBytes    = 16 << 10
 	jobInterval       = time.Minute
+	// importLifetime is how long an upload and its preview are kept.
+	importLifetime = 24 * time.Hour
 	// drainTimeout is how long Shutdown waits for running requests.
 	drainTimeout = 15 * time.Second
 )
@@ -98,6 +101,10 @@ func (s *Server) startParts(ctx context.Context, settings config.Server) error {
 	}
 	s.deferStop(jobs.Start(s.logger, jobInterval,
 		jobs.Job{Name: "delete expired credentials", Run: store.DeleteExpiredCredentials},
+		jobs.Job{Name: "delete old imports", Run: func(ctx context.Context) error {
+			cutoff := time.Now().Add(-importLifetime)
+			return errors.Join(uploads.DeleteOlder(settings.UploadDirectory, cutoff), store.DeleteImports(ctx, cutoff))
+		}},
 		jobs.Job{Name: "clear old emergencies", Run: store.ClearOldEmergencies},
 	))
 	registry := newMetricsRegistry(store.Pool())
