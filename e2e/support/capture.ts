@@ -12,11 +12,22 @@ const VIEWPORTS = {
   tablet: { width: 1180, height: 820 },
 };
 
-function listVariants() {
+/** Display Mode is always black, so it has no light variant, and it also runs on a TV. */
+const DISPLAY_VARIANTS = {
+  viewports: { ...VIEWPORTS, tv: { width: 1920, height: 1080 } },
+  colorSchemes: ["dark"],
+} as const;
+
+interface Variants {
+  viewports: Record<string, { width: number; height: number }>;
+  colorSchemes: readonly ("dark" | "light")[];
+}
+
+function listVariants({ viewports, colorSchemes }: Variants) {
   const namePattern = new RegExp(process.env.SCREENSHOT_VARIANTS ?? "");
-  return Object.entries(VIEWPORTS)
+  return Object.entries(viewports)
     .flatMap(([size, viewport]) =>
-      (["dark", "light"] as const).map((colorScheme) => ({
+      colorSchemes.map((colorScheme) => ({
         name: `${size}-${colorScheme}`,
         viewport,
         colorScheme,
@@ -46,12 +57,16 @@ export async function capture(
   page: Page,
   name: string,
   prepare?: () => Promise<unknown>,
+  variants: Variants = {
+    viewports: VIEWPORTS,
+    colorSchemes: ["dark", "light"],
+  },
 ) {
   const outputDirectory = process.env.SCREENSHOT_DIRECTORY!;
   const originalViewport = page.viewportSize()!;
   await mkdir(outputDirectory, { recursive: true });
   await page.mouse.move(0, 0);
-  for (const variant of listVariants()) {
+  for (const variant of listVariants(variants)) {
     await page.setViewportSize(variant.viewport);
     await page.emulateMedia({ colorScheme: variant.colorScheme });
     await prepare?.();
@@ -62,4 +77,12 @@ export async function capture(
   }
   await page.setViewportSize(originalViewport);
   await page.emulateMedia({ colorScheme: "dark" });
+}
+
+export function captureDisplay(
+  page: Page,
+  name: string,
+  prepare?: () => Promise<unknown>,
+) {
+  return capture(page, name, prepare, DISPLAY_VARIANTS);
 }
