@@ -15,7 +15,7 @@ interface Props<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange: NoInfer<(value: Value) => void>;
   /** One horizontally scrolling row instead of wrapping rows. */
   isScrollable?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -1,6 +1,7 @@
 import type { NavigationContainerRef } from "@react-navigation/native";
 import { useEffect } from "react";
 
+import { runInBackground } from "../core/logError";
 import { useAppServices } from "../hooks/useAppServices";
 import { parseDeepLink } from "./deepLinks";
 import type { RootStackParamList } from "./types";
@@ -24,7 +25,10 @@ export function useDeepLinks(
         navigation.dispatch(link.action);
       }
     }
-    deepLinks.getInitialUrl().then(openUrl, console.error);
+    runInBackground(
+      "Opening the launch link",
+      deepLinks.getInitialUrl().then(openUrl),
+    );
     return deepLinks.subscribe(openUrl);
   }, [deepLinks, isReady, navigation]);
 }
