@@ -1,0 +1,43 @@
+import { capture } from "../support/capture";
+import { expect, test } from "../support/fixtures";
+import { openSettings } from "../support/signInSteps";
+
+test("Settings", async ({ openOperator }) => {
+  const { page } = await openOperator();
+  await openSettings(page);
+  await capture(page, "settings");
+
+  const signOutRow = page.getByRole("button", {
+    name: "Sign out",
+    exact: true,
+  });
+  await capture(page, "settings-end", () =>
+    signOutRow.scrollIntoViewIfNeeded(),
+  );
+
+  await page.getByRole("button", { name: "Sign out other devices" }).click();
+  await capture(page, "settings-sign-out-others");
+
+  await page.getByRole("button", { name: "Cancel" }).click();
+  await page.getByRole("button", { name: "About Setcall" }).click();
+  await page.getByRole("button", { name: "@date-fns/tz" }).click();
+  await capture(page, "settings-about");
+});
+
+test("Settings with a long name and blocked permissions", async ({
+  openOperator,
+}) => {
+  const { page } = await openOperator({
+    name: "Maximiliana Featherstonehaugh-Wolfeschlegelstein de la Cruz",
+    notifications: "denied",
+  });
+  await page.evaluate(() => {
+    window.setcallAdapters.localLinkPermissions.status = {
+      wifi: "granted",
+      bluetooth: "denied",
+    };
+  });
+  await openSettings(page);
+  await expect(page.getByText("Notifications are blocked")).toBeVisible();
+  await capture(page, "settings-blocked");
+});
