@@ -11,7 +11,13 @@ const IOS_CATALOG = "ios/Setcall/Images.xcassets";
 const LAUNCH_LOGO_POINTS = 88;
 
 /** For Android 7. Later versions use the vector drawables of the adaptive icon. */
-const launcherSizes = { mdpi: 48, hdpi: 72, xhdpi: 96, xxhdpi: 144, xxxhdpi: 192 };
+const launcherSizes = {
+  mdpi: 48,
+  hdpi: 72,
+  xhdpi: 96,
+  xxhdpi: 144,
+  xxxhdpi: 192,
+};
 
 const icons = [
   // The App Store refuses an icon with an alpha channel, and iOS rounds it.

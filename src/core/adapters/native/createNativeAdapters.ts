@@ -1,5 +1,5 @@
 import { createServerGateway } from "../../api/createServerGateway";
-import type { DeviceAdapters, DeviceClock } from "../DeviceAdapters";
+import type { DeviceAdapters } from "../DeviceAdapters";
 import { appActivity } from "./appState";
 import { createDeviceStorage } from "./asyncStorage";
 import { blePlxCentral } from "./bluetooth/blePlx";
@@ -7,6 +7,7 @@ import { createBluetoothTransport } from "./bluetooth/createBluetoothTransport";
 import { configuredServerUrl } from "./buildConfig";
 import { createActivityKitCountdown } from "./countdown/createActivityKitCountdown";
 import { createNotificationCountdown } from "./countdown/createNotificationCountdown";
+import { deviceClock } from "./deviceClock";
 import { pickSpreadsheet } from "./documentPicker";
 import { haptics } from "./hapticFeedback";
 import { keepAwake } from "./keepAwake";
@@ -23,11 +24,6 @@ import NativeBluetoothPeripheral from "./specs/NativeBluetoothPeripheral";
 import NativeLiveCountdown from "./specs/NativeLiveCountdown";
 import { createTcpTransport } from "./wifi/tcpSocket";
 
-const clock: DeviceClock = {
-  getWallTimeMs: () => Date.now(),
-  getMonotonicTimeMs: () => performance.now(),
-};
-
 export function createNativeAdapters(
   serverUrl = parseReleaseServerUrl(configuredServerUrl),
 ): DeviceAdapters {
@@ -36,14 +32,14 @@ export function createNativeAdapters(
     createNotifeeAdapters(storage);
   return {
     appActivity,
-    clock,
+    clock: deviceClock,
     deepLinks: createDeepLinks(notificationLinks),
     files: { pickSpreadsheet, shareCsv },
     haptics,
     keepAwake,
     liveCountdown: NativeLiveCountdown
       ? createActivityKitCountdown(NativeLiveCountdown)
-      : createNotificationCountdown(countdownNotifier, storage, clock),
+      : createNotificationCountdown(countdownNotifier, storage, deviceClock),
     locale: deviceLocale,
     localLinkPermissions: createLocalLinkPermissions(storage),
     localTransports: [

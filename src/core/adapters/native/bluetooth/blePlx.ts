@@ -1,6 +1,7 @@
 import { BleManager, type Device, State } from "react-native-ble-plx";
 
 import { logError } from "../../../logError";
+import { deviceClock } from "../deviceClock";
 import type { BluetoothCentral, CentralLink } from "./createBluetoothTransport";
 import {
   getMaxPacketSize,
@@ -62,7 +63,7 @@ export const blePlxCentral: BluetoothCentral = {
     const reportTimesByDeviceId = new Map<string, number>();
 
     function reportDevice({ id }: Device) {
-      const nowMs = performance.now();
+      const nowMs = deviceClock.getMonotonicTimeMs();
       const reportedAtMs = reportTimesByDeviceId.get(id) ?? -Infinity;
       if (nowMs - reportedAtMs >= REPORT_INTERVAL_MS) {
         reportTimesByDeviceId.set(id, nowMs);

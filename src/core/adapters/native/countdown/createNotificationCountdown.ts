@@ -20,11 +20,10 @@ import {
  */
 export type CountdownNotificationId = "countdown" | "countdown-service";
 
-export interface CountdownNotifier
-  extends Pick<
-    LiveCountdown,
-    "isEnabled" | "onEnabledChange" | "requestPermission"
-  > {
+export interface CountdownNotifier extends Pick<
+  LiveCountdown,
+  "isEnabled" | "onEnabledChange" | "requestPermission"
+> {
   /** Posting "countdown-service" starts the foreground service. */
   post(
     id: CountdownNotificationId,
@@ -58,7 +57,11 @@ export function createNotificationCountdown(
     null;
   let standby: StandbyContent | null = null;
 
-  const storedStatus = createStoredValue<LiveCountdownStatus>(storage, "countdownNotification", statusSchema);
+  const storedStatus = createStoredValue<LiveCountdownStatus>(
+    storage,
+    "countdownNotification",
+    statusSchema,
+  );
   const getStatus = async () => (await storedStatus.read()) ?? null;
 
   async function render() {

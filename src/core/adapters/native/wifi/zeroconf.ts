@@ -21,7 +21,11 @@ export const zeroconfDiscovery: ServiceDiscovery = {
       port,
       txt: { id: screenId },
     });
-    return () => runInBackground("Withdrawing the mDNS service", zeroconf.unpublishService(name));
+    return () =>
+      runInBackground(
+        "Withdrawing the mDNS service",
+        zeroconf.unpublishService(name),
+      );
   },
 
   browse(onScreen) {
