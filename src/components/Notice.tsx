@@ -4,29 +4,33 @@ import { radius, spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
-import { layoutStyles } from "./layoutStyles";
+import { getToneColors, type Tone } from "./tone";
 
 interface Props {
-  title: string;
-  message: string;
   icon?: IconName;
+  title?: string;
+  message: string;
+  tone?: Tone;
 }
 
-/** A warning inside a form, such as an edit conflict. */
-export function Notice({ title, message, icon = "alert-outline" }: Props) {
-  const { colors } = useAppTheme();
+/** An inline message that stays while its cause lasts. */
+export function Notice({
+  icon = "alert-outline",
+  title,
+  message,
+  tone = "warning",
+}: Props) {
+  const { foreground, container } = getToneColors(useAppTheme().colors, tone);
   return (
     <View
       accessible
       role="alert"
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: colors.warningContainer }]}
+      style={[styles.notice, { backgroundColor: container }]}
     >
-      <Icon name={icon} size={20} color={colors.warning} />
-      <View style={layoutStyles.fill}>
-        <AppText variant="titleSmall" tone="warning">
-          {title}
-        </AppText>
+      <Icon name={icon} size={20} color={foreground} />
+      <View style={styles.text}>
+        {title ? <AppText variant="titleSmall">{title}</AppText> : null}
         <AppText>{message}</AppText>
       </View>
     </View>
@@ -37,7 +41,8 @@ const styles = StyleSheet.create({
   notice: {
     borderRadius: radius.field,
     flexDirection: "row",
-    gap: spacing.sm,
+    gap: spacing.md,
     padding: spacing.md,
   },
+  text: { flex: 1, gap: spacing.xxs },
 });
