@@ -15,6 +15,9 @@ import { DisplayScreen } from "../features/display/screens/DisplayScreen";
 import { EnterPairCodeScreen } from "../features/display/screens/EnterPairCodeScreen";
 import { UnpairedScreen } from "../features/display/screens/UnpairedScreen";
 import { FreeTimerScreen } from "../features/freeTimer/screens/FreeTimerScreen";
+import { ImportOrderScreen } from "../features/importer/screens/ImportOrderScreen";
+import { ActivityScreen } from "../features/report/screens/ActivityScreen";
+import { ReportScreen } from "../features/report/screens/ReportScreen";
 import { OrderMenuScreen } from "../features/runningOrder/screens/OrderMenuScreen";
 import { SetFormScreen } from "../features/runningOrder/screens/SetFormScreen";
 import { ShiftTimesScreen } from "../features/runningOrder/screens/ShiftTimesScreen";
@@ -90,6 +93,9 @@ export function RootNavigator({ sessionKind }: Props) {
           <Stack.Screen name="HelpInbox" component={View} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="ImportOrder" component={ImportOrderScreen} />
+          <Stack.Screen name="Activity" component={ActivityScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="NewShow" component={NewShowScreen} />
           <Stack.Screen name="EditShow" component={EditShowScreen} />
           <Stack.Group screenOptions={SHEET_OPTIONS}>

@@ -33,6 +33,9 @@ type MemberParamList = {
   HelpInbox: undefined;
   Settings: undefined;
   About: undefined;
+  ImportOrder: { showId: string };
+  Activity: { showId: string };
+  Report: { showId: string };
   NewShow: undefined;
   EditShow: { showId: string };
   ShowMenu: { show: ShowSummary };

@@ -46,7 +46,16 @@ export function StageOrder({ show, stage }: Props) {
         title={t("empty.title")}
         message={t("empty.message", { stageName: stage.name })}
         action={addAction}
-      />
+      >
+        <Button
+          label={t("empty.import")}
+          icon="file-table-outline"
+          variant="text"
+          onPress={() =>
+            navigation.navigate("ImportOrder", { showId: show.id })
+          }
+        />
+      </EmptyState>
     );
   }
   return (

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { ListRow } from "../../../components/ListRow";
 import { Sheet } from "../../../components/Sheet";
+import { ShowMenuLinks } from "../../../components/ShowMenuLinks";
 import type { RootScreenProps } from "../../../navigation/types";
 
 export function OrderMenuScreen({
@@ -20,6 +21,7 @@ export function OrderMenuScreen({
           description={t("shift.description")}
           onPress={() => navigation.replace("ShiftTimes", { showId, stageId })}
         />
+        <ShowMenuLinks showId={showId} />
       </View>
     </Sheet>
   );

@@ -7,6 +7,7 @@ import { AppText } from "../../../components/AppText";
 import { FieldError } from "../../../components/FieldError";
 import { ListRow } from "../../../components/ListRow";
 import { Sheet } from "../../../components/Sheet";
+import { ShowMenuLinks } from "../../../components/ShowMenuLinks";
 import { TwoTapButton } from "../../../components/TwoTapButton";
 import { getApiErrorMessage } from "../../../core/i18n/errorMessages";
 import { openShowIdAtom } from "../../../core/state/show";
@@ -53,6 +54,7 @@ export function ShowMenuScreen({
           description={t("menu.duplicateDescription")}
           onPress={() => navigation.replace("DuplicateShow", { show })}
         />
+        <ShowMenuLinks showId={showId} />
       </View>
       <TwoTapButton
         variant="danger"
