@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { StatusBar, useColorScheme } from "react-native";
+import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import {
@@ -25,7 +25,6 @@ export function ThemedRoot({ children }: Props) {
     <GestureHandlerRootView
       style={[layoutStyles.fill, { backgroundColor: theme.colors.background }]}
     >
-      <StatusBar barStyle={theme.dark ? "light-content" : "dark-content"} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PaperProvider theme={theme}>{children}</PaperProvider>
       </SafeAreaProvider>

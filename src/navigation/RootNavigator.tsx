@@ -6,6 +6,7 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useAppTheme } from "../app/theme";
 import { sessionAtom } from "../core/state/session";
 import { SignInCodeScreen } from "../features/auth/screens/SignInCodeScreen";
 import { SignInScreen } from "../features/auth/screens/SignInScreen";
@@ -57,13 +58,17 @@ interface Props {
 }
 
 export function RootNavigator({ sessionKind }: Props) {
+  const { dark } = useAppTheme();
   const session = useAtomValue(sessionAtom);
   const wasUnpaired =
     session.kind === "signedOut" && session.ending?.kind === "screen";
   return (
     <Stack.Navigator
       screenLayout={renderRouteFrame}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{
+        headerShown: false,
+        statusBarStyle: dark ? "light" : "dark",
+      }}
     >
       {sessionKind === "signedOut" && (
         <Stack.Group>
