@@ -1,16 +1,20 @@
 import { atom } from "jotai";
 
-import { connectionAtom } from "../../core/state/connection";
+import {
+  connectionAtom,
+  localLinkPermissionsAtom,
+} from "../../core/state/connection";
+import { isLocalFallbackEnabledAtom } from "../../core/state/preferences";
 import { operatorLinkCountAtom } from "../../core/state/screens";
-import { sessionAtom } from "../../core/state/session";
+import { ownScreenAtom } from "../../core/state/session";
 import { helpRequestsAtom } from "../../core/state/show";
 import { parseInstant } from "../../models/instant";
 
-/** Null while the session is not a screen's. */
-export const ownScreenAtom = atom((get) => {
-  const session = get(sessionAtom);
-  return session.kind === "screen" ? session.screen : null;
-});
+export const needsLocalLinkPermissionAtom = atom(
+  (get) =>
+    get(isLocalFallbackEnabledAtom) &&
+    Object.values(get(localLinkPermissionsAtom) ?? {}).includes("undetermined"),
+);
 
 export const isLinkLostAtom = atom(
   (get) =>

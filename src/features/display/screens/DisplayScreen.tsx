@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius } from "../../../app/spacing";
 import { displayTheme } from "../../../app/theme";
 import { KeyboardSafeView } from "../../../components/KeyboardSafeView";
-import type { ScreenDetails } from "../../../core/state/session";
+import { ownScreenAtom, type ScreenDetails } from "../../../core/state/session";
 import { drawnStateAtom } from "../../../core/state/show";
 import { useAppServices } from "../../../hooks/useAppServices";
 import { useKeepAwake } from "../../../hooks/useKeepAwake";
@@ -18,7 +18,8 @@ import {
 import { FlashOverlay } from "../components/FlashOverlay";
 import { HelpForm } from "../components/HelpForm";
 import { LiveDisplay } from "../components/LiveDisplay";
-import { ownScreenAtom } from "../displayAtoms";
+import { LocalLinkPrompt } from "../components/LocalLinkPrompt";
+import { needsLocalLinkPermissionAtom } from "../displayAtoms";
 import { useFlash } from "../hooks/useFlash";
 
 export function DisplayScreen() {
@@ -33,7 +34,7 @@ export function DisplayScreen() {
   );
 }
 
-/** The help form sits beside the display, so it never covers a cue or an emergency. */
+/** A panel sits beside the display, so it never covers a cue or an emergency. */
 function DisplayMode({ screen }: { screen: ScreenDetails }) {
   const { sync } = useAppServices();
   const insets = useSafeAreaInsets();
@@ -51,6 +52,12 @@ function DisplayMode({ screen }: { screen: ScreenDetails }) {
   );
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const [helpDraft, setHelpDraft] = useState("");
+  const [isPromptClosed, setIsPromptClosed] = useState(false);
+  const isPromptOpen =
+    useAtomValue(needsLocalLinkPermissionAtom) &&
+    !isPromptClosed &&
+    emergencyKey === "";
+  const hasPanel = isHelpOpen || isPromptOpen;
   const isLandscape = width > height;
   const sharedEdge = isLandscape ? "right" : "bottom";
 
@@ -69,10 +76,10 @@ function DisplayMode({ screen }: { screen: ScreenDetails }) {
         content={content}
         screenName={screen.name}
         emergencyKey={emergencyKey}
-        insets={isHelpOpen ? { ...insets, [sharedEdge]: 0 } : insets}
+        insets={hasPanel ? { ...insets, [sharedEdge]: 0 } : insets}
         onRequestHelp={isHelpOpen ? undefined : () => setIsHelpOpen(true)}
       />
-      {isHelpOpen && (
+      {hasPanel && (
         <View
           style={[
             styles.panel,
@@ -82,11 +89,15 @@ function DisplayMode({ screen }: { screen: ScreenDetails }) {
             { paddingBottom: insets.bottom },
           ]}
         >
-          <HelpForm
-            draft={helpDraft}
-            onChangeDraft={setHelpDraft}
-            onClose={() => setIsHelpOpen(false)}
-          />
+          {isHelpOpen ? (
+            <HelpForm
+              draft={helpDraft}
+              onChangeDraft={setHelpDraft}
+              onClose={() => setIsHelpOpen(false)}
+            />
+          ) : (
+            <LocalLinkPrompt onClose={() => setIsPromptClosed(true)} />
+          )}
         </View>
       )}
       {isFlashing && <FlashOverlay key={flashId} />}
