@@ -4,6 +4,7 @@ import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { createFakeLiveCountdown } from "../fakes/createFakeLiveCountdown";
 import { browserFiles } from "./browserFiles";
 import { createBrowserStorages } from "./browserStorage";
+import { createRelayTransport } from "./createRelayTransport";
 
 declare global {
   interface Window {
@@ -48,6 +49,8 @@ export function createPreviewAdapters(query: URLSearchParams) {
       getTimeZone: () => getLocaleOptions().timeZone,
       uses24HourClock: () => !getLocaleOptions().hour12,
     },
+    localTransports:
+      query.get("localLink") === "off" ? [] : [createRelayTransport()],
     random: {
       getBytes: (byteCount: number) =>
         crypto.getRandomValues(new Uint8Array(byteCount)),

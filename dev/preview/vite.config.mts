@@ -1,5 +1,6 @@
 import { defineConfig } from "vite";
 
+import { createLocalLinkRelay } from "./createLocalLinkRelay.mts";
 import { createWorkletsPlugin } from "./createWorkletsPlugin.mts";
 
 // The `.web.*` extensions let libraries pick their own browser files.
@@ -18,7 +19,7 @@ export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   server: { host: "127.0.0.1" },
   preview: { host: "127.0.0.1" },
-  plugins: [createWorkletsPlugin()],
+  plugins: [createWorkletsPlugin(), createLocalLinkRelay()],
   define: {
     __DEV__: JSON.stringify(mode !== "production"),
     global: "globalThis",

@@ -10,6 +10,8 @@ export interface DeviceOptions {
   clockOffsetMs?: number;
   /** Installs Playwright's `page.clock`, which runs until the test moves it. */
   hasFakeClock?: boolean;
+  /** Joins the fake venue Wi-Fi. Without it, everything travels through the server. */
+  hasLocalLink?: boolean;
   notifications?: "denied" | "undetermined";
   /** The `setcall://` URL that launches the app. */
   url?: string;
@@ -49,6 +51,7 @@ export function createDevicePool(
     {
       clockOffsetMs,
       hasFakeClock,
+      hasLocalLink,
       notifications,
       url,
       viewport,
@@ -78,6 +81,7 @@ export function createDevicePool(
     async function launchApp(initialUrl?: string) {
       const query = new URLSearchParams({
         ...(clockOffsetMs && { clockOffsetMs: `${clockOffsetMs}` }),
+        ...(!hasLocalLink && { localLink: "off" }),
         ...(notifications && { notifications }),
         ...(initialUrl && { url: initialUrl }),
       });
