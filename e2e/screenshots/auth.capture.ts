@@ -1,10 +1,14 @@
 import { capture } from "../support/capture";
 import { expect, test } from "../support/fixtures";
+import { createServerClient } from "../support/serverClient";
 import {
   createWrongCode,
   getCodeField,
   openCodeStep,
 } from "../support/signInSteps";
+
+const MAX_ATTEMPT_COUNT = 5;
+const MAX_HOURLY_CODE_COUNT = 10;
 
 test("Welcome and the e-mail step", async ({ openGuest }) => {
   const { page, uplink } = await openGuest();
@@ -46,6 +50,28 @@ test("the code step", async ({ openGuest, organization, server }) => {
   await page.clock.fastForward("11:00");
   await expect(page.getByRole("alert")).toContainText("expired");
   await capture(page, "sign-in-code-expired");
+});
+
+test("the limits", async ({ openGuest, organization, server }) => {
+  const email = await organization.invite();
+  const { page } = await openGuest();
+  await openCodeStep(page, email);
+  for (let count = 0; count < MAX_ATTEMPT_COUNT; count += 1) {
+    await getCodeField(page).fill(createWrongCode(server.getSignInCode(email)));
+    await expect(getCodeField(page)).toHaveValue("");
+  }
+  await capture(page, "sign-in-code-too-many-attempts");
+
+  const client = createServerClient(server);
+  for (let count = 1; count < MAX_HOURLY_CODE_COUNT; count += 1) {
+    await client.request("POST", "/auth/code", { email });
+  }
+  await page.getByRole("button", { name: "Use a different address" }).click();
+  await page.getByRole("button", { name: "Send code" }).click();
+  await expect(
+    page.getByRole("button", { name: "Try again in" }),
+  ).toBeVisible();
+  await capture(page, "sign-in-rate-limited");
 });
 
 test("a revoked session", async ({ openOperator, server }) => {
