@@ -1,20 +1,26 @@
-import { pinnedStageIdAtom } from "../../../src/core/state/preferences";
+import {
+  localTimerAtom,
+  pinnedStageIdAtom,
+} from "../../../src/core/state/preferences";
 import { stagesAtom } from "../../../src/core/state/show";
 import { startLockScreenController } from "../../../src/features/lockScreen/startLockScreenController";
+import type { LocalTimer } from "../../../src/models/LocalTimer";
 import {
   buildSet,
   buildSetCommand,
   buildSnapshot,
   buildStage,
   getInstant,
+  getTimeMs,
 } from "../../support/builders";
 import { createFakeServer } from "../../support/createFakeServer";
 import { createTestDevice } from "../../support/createTestDevice";
 
 export const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
-/** A signed-in operator with no UI. Each stage's first set runs 20:00 to 20:30. */
+/** A signed-in operator with no UI, at 20:10 on fake timers. Each stage's first set runs 20:00 to 20:30. */
 export async function createLockScreenScenario(stageNames = ["Main Stage"]) {
+  jest.useFakeTimers({ now: getTimeMs("20:10") });
   const server = createFakeServer();
   const stages = stageNames.map((name, position) =>
     buildStage({
@@ -56,6 +62,10 @@ export async function createLockScreenScenario(stageNames = ["Main Stage"]) {
       server.sendAction(buildCommand(...args));
       await flushPromises();
     },
+    async setLocalTimer(timer: LocalTimer | null) {
+      device.services.store.set(localTimerAtom, timer);
+      await flushPromises();
+    },
     async pinStage(stageId: string | null) {
       device.services.store.set(pinnedStageIdAtom, stageId);
       await flushPromises();
@@ -64,15 +74,12 @@ export async function createLockScreenScenario(stageNames = ["Main Stage"]) {
       device.adapters.appActivity.setForeground(isForeground);
       await flushPromises();
     },
-    /** Starts the controller before the stored state is restored, as `createApp` does. */
     async relaunch(whileKilled?: () => unknown) {
       stopController();
-      const killedServices = device.services;
-      const relaunched = device.relaunch();
+      device.services.stop();
       await whileKilled?.();
-      while (device.services === killedServices) await flushPromises();
+      await device.relaunch();
       stopController = startLockScreenController(device.services);
-      await relaunched;
       await flushPromises();
     },
   };
