@@ -1,0 +1,41 @@
+import { screen, type UserEventInstance } from "@testing-library/react-native";
+
+import { advanceTime } from "./renderApp";
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole("button", { name });
+}
+
+export async function pressButton(
+  user: UserEventInstance,
+  name: string | RegExp,
+) {
+  await user.press(getButton(name));
+  await advanceTime();
+}
+
+/** Arms the two-tap control named `name`, then confirms it. */
+export async function pressTwice(
+  user: UserEventInstance,
+  name: string | RegExp,
+) {
+  await user.press(getButton(name));
+  await pressButton(user, /^Tap again/);
+}
+
+export function getField(label: string) {
+  return screen.getByLabelText(label);
+}
+
+export function fillField(
+  user: UserEventInstance,
+  label: string,
+  text: string,
+) {
+  return user.paste(getField(label), text);
+}
+
+export async function openTab(user: UserEventInstance, name: string) {
+  await user.press(screen.getByRole("tab", { name }));
+  await advanceTime();
+}
