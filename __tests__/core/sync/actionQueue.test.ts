@@ -1,0 +1,260 @@
+import {
+  droppedNoticesAtom,
+  heldActionIdsAtom,
+  pendingActionsAtom,
+} from "../../../src/core/state/queue";
+import { emergenciesAtom } from "../../../src/core/state/show";
+import type { SetCommand } from "../../../src/models/protocol";
+import {
+  buildSetCommand,
+  getInstant,
+  MEMBER,
+  SHOW_ID,
+} from "../../support/builders";
+import type { TestDevice } from "../../support/createTestDevice";
+import {
+  advanceTime,
+  createTestShow,
+  getDrawnSet,
+} from "../../support/createTestShow";
+
+const RECONNECT_MS = 3000;
+const RAISE = {
+  name: "emergency.raise",
+  payload: {
+    showId: SHOW_ID,
+    emergencyId: "lightning",
+    stageId: null,
+    text: "Stop",
+  },
+} as const;
+const CLEAR = {
+  name: "emergency.clear",
+  payload: { showId: SHOW_ID, emergencyId: "lightning" },
+} as const;
+
+let show: ReturnType<typeof createTestShow>;
+let operator: TestDevice;
+
+beforeEach(async () => {
+  show = createTestShow();
+  operator = await show.openOperator();
+});
+
+function sendCommand(
+  command: SetCommand["command"],
+  fields = {},
+  setIndex = 0,
+) {
+  return operator.services.sync.sendAction(
+    buildSetCommand(getDrawnSet(operator, setIndex), command, fields),
+  );
+}
+
+async function reconnect() {
+  operator.uplink.restore();
+  await advanceTime(RECONNECT_MS);
+}
+
+function editAsAnotherOperator() {
+  show.server.sendAction(
+    buildSetCommand(show.getServerSet(), "edit", {
+      plannedStart: getInstant("20:15"),
+    }),
+  );
+}
+
+test("an action reaches the server and leaves the queue", async () => {
+  await sendCommand("start");
+  await advanceTime();
+  expect(show.getServerSet().state).toBe("running");
+  expect(operator.read(pendingActionsAtom)).toEqual([]);
+});
+
+test("an offline action is drawn at once", async () => {
+  operator.uplink.cut();
+  await sendCommand("start");
+  expect(getDrawnSet(operator).state).toBe("running");
+});
+
+test("an action that cannot be stored is refused and not drawn", async () => {
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  operator.adapters.storage.write = () =>
+    Promise.reject(new Error("disk full"));
+  expect(await sendCommand("start")).toBe("unavailable");
+  expect(getDrawnSet(operator).state).toBe("pending");
+});
+
+test("an action that the rules refuse is not queued", async () => {
+  expect(await sendCommand("pause")).toBe("invalid_state");
+  expect(operator.read(pendingActionsAtom)).toEqual([]);
+});
+
+test("an offline action counts from when it was issued", async () => {
+  operator.uplink.cut();
+  await sendCommand("start");
+  await advanceTime(600_000);
+  await reconnect();
+  expect(show.getServerSet().startedAt).toBe(getInstant("20:00"));
+});
+
+test("queued actions chain their versions", async () => {
+  operator.uplink.cut();
+  await sendCommand("start");
+  await sendCommand("pause");
+  await advanceTime(5000);
+  await sendCommand("resume");
+  await reconnect();
+  expect(show.getServerSet()).toMatchObject({
+    state: "running",
+    pausedTotalSeconds: 5,
+    version: 4,
+  });
+});
+
+test("an action whose acknowledgement is lost applies once", async () => {
+  await sendCommand("start");
+  await advanceTime();
+  operator.uplink.losesAcknowledgements = true;
+  await sendCommand("extend", { seconds: 60 });
+  await advanceTime(4000);
+  operator.uplink.losesAcknowledgements = false;
+  await advanceTime(10_000);
+  expect(show.getServerSet().extendedSeconds).toBe(60);
+  expect(operator.read(pendingActionsAtom)).toEqual([]);
+});
+
+test("a relaunch with no network opens the last show with its queue", async () => {
+  operator.uplink.cut();
+  await sendCommand("start");
+  await operator.relaunch();
+  expect(getDrawnSet(operator).state).toBe("running");
+});
+
+test("a relaunch with no network keeps an acknowledged action", async () => {
+  await sendCommand("start");
+  await advanceTime();
+  operator.uplink.cut();
+  await operator.relaunch();
+  expect(getDrawnSet(operator).state).toBe("running");
+});
+
+test("a stale action takes its dependents with it, transitively, in one notice", async () => {
+  operator.uplink.cut();
+  await sendCommand("start");
+  await sendCommand("changeover", { nextSetId: getDrawnSet(operator, 1).id });
+  await sendCommand("pause", {}, 1);
+  await sendCommand("skip", {}, 2);
+  editAsAnotherOperator();
+  await reconnect();
+  const commands = operator
+    .read(droppedNoticesAtom)
+    .map(({ actions }) =>
+      actions.map(({ payload }) => (payload as SetCommand).command),
+    );
+  expect(commands).toEqual([["start", "changeover", "pause"]]);
+  expect(show.getServerSet(2).state).toBe("done");
+});
+
+test("applying a dropped start again keeps its original time", async () => {
+  operator.uplink.cut();
+  await sendCommand("start");
+  editAsAnotherOperator();
+  await reconnect();
+  await operator.services.sync.applyDroppedAgain(
+    operator.read(droppedNoticesAtom)[0]!.id,
+  );
+  await advanceTime();
+  expect(show.getServerSet()).toMatchObject({
+    startedAt: getInstant("20:00"),
+    plannedStart: getInstant("20:15"),
+  });
+  expect(operator.read(droppedNoticesAtom)).toEqual([]);
+});
+
+test("a dropped action that still cannot apply stays in its notice", async () => {
+  operator.uplink.cut();
+  await sendCommand("start");
+  show.server.sendAction(buildSetCommand(show.getServerSet(), "skip"));
+  await reconnect();
+  await operator.services.sync.applyDroppedAgain(
+    operator.read(droppedNoticesAtom)[0]!.id,
+  );
+  expect(operator.read(droppedNoticesAtom)).toMatchObject([
+    { error: "invalid_state" },
+  ]);
+});
+
+test("a caller that waits for the server gets the refusal in place of a notice", async () => {
+  const result = operator.services.sync.sendAction(
+    buildSetCommand(getDrawnSet(operator), "start"),
+    { waitForServer: true },
+  );
+  await Promise.resolve();
+  editAsAnotherOperator();
+  await advanceTime();
+  expect(await result).toBe("stale");
+  expect(operator.read(droppedNoticesAtom)).toEqual([]);
+});
+
+test("a queued raise whose clear is queued too never shows on another device", async () => {
+  const colleague = await show.openOperator("Theo");
+  const seenEmergencies: unknown[] = [];
+  colleague.services.store.sub(emergenciesAtom, () =>
+    seenEmergencies.push(...colleague.read(emergenciesAtom)),
+  );
+  operator.uplink.cut();
+  await operator.services.sync.sendAction(RAISE);
+  await operator.services.sync.sendAction(CLEAR);
+  await reconnect();
+  expect(seenEmergencies).toEqual([]);
+  expect(show.server.getState(SHOW_ID).clearedEmergencyIds).toEqual([
+    "lightning",
+  ]);
+});
+
+describe("a queued raise older than 15 minutes at launch", () => {
+  beforeEach(async () => {
+    operator.uplink.cut();
+    await operator.services.sync.sendAction(RAISE);
+    await operator.relaunch(16 * 60_000);
+    await reconnect();
+  });
+
+  test("is held", () => {
+    expect(operator.read(heldActionIdsAtom)).toHaveLength(1);
+    expect(show.server.getState(SHOW_ID).emergencies).toEqual([]);
+  });
+
+  test("does not block later actions", async () => {
+    await sendCommand("start");
+    await advanceTime();
+    expect(show.getServerSet().state).toBe("running");
+  });
+
+  test("is sent once released", async () => {
+    operator.services.sync.releaseHeldAction(
+      operator.read(heldActionIdsAtom)[0]!,
+    );
+    await advanceTime();
+    expect(show.server.getState(SHOW_ID).emergencies).toHaveLength(1);
+  });
+
+  test("leaves the queue once cleared", async () => {
+    await operator.services.sync.sendAction(CLEAR);
+    await advanceTime();
+    expect(operator.read(pendingActionsAtom)).toEqual([]);
+    expect(show.server.getState(SHOW_ID).emergencies).toEqual([]);
+  });
+});
+
+test("a queue is never sent as another member", async () => {
+  const email = "theo@northlight.example";
+  show.server.members.push({ ...MEMBER, id: "theo", email });
+  operator.uplink.cut();
+  await sendCommand("start");
+  operator.uplink.restore();
+  await operator.services.session.signIn(email, "000000");
+  await advanceTime(RECONNECT_MS);
+  expect(show.server.results.size).toBe(0);
+});
