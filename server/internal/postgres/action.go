@@ -50,8 +50,10 @@ type actionScope struct {
 type outcome struct {
 	events []broadcast.Event
 	// isUnchanged means that only the sender needs events.
-	isUnchanged      bool
-	hasListChanged   bool
+	isUnchanged bool
+	// hasListChanged adds shows.changed to the broadcast.
+	hasListChanged bool
+	// stageID, oldSets and newSets are for the action log.
 	stageID          *uuid.UUID
 	oldSets, newSets []api.StageSet
 }
@@ -104,6 +106,7 @@ func (s *Store) applyAction(ctx context.Context, actor Actor, action action) ([]
 		return nil, fmt.Errorf("apply %s %s: %w", action.name, action.id, err)
 	}
 	if result.errorCode != nil {
+		// Only sockets send actions, so the error needs no HTTP status.
 		return nil, &apierror.Error{Body: api.Error{Code: *result.errorCode, Message: *result.errorMessage}}
 	}
 	return result.events, nil
@@ -114,6 +117,8 @@ func (s *Store) applyAction(ctx context.Context, actor Actor, action action) ([]
 func beginAction(ctx context.Context, conn *pgxpool.Conn, actor Actor, action action) (scope actionScope, storedResult actionResult, err error) {
 	reads := &pgx.Batch{}
 	reads.Queue(`BEGIN`)
+	// A process that is cut off from PostgreSQL must not hold the show's lock against the others.
+	reads.Queue(`SET LOCAL idle_in_transaction_session_timeout = '10s'`)
 	queueOptionalRow(reads, &scope.show, scanShow, getLockShowSQL(action.showIDSQL), actor.OrganizationID, action.targetID)
 	reads.Queue(readResultSQL, actor.ID, action.id).QueryRow(func(row pgx.Row) error {
 		err := row.Scan(&scope.actorName, &storedResult.events, &storedResult.errorCode, &storedResult.errorMessage)
@@ -133,7 +138,7 @@ func commitAction(ctx context.Context, conn *pgxpool.Conn, actor Actor, action a
 	writes := &pgx.Batch{}
 	decided, err := action.decide(scope, writes)
 	if rejection, isRejected := errors.AsType[*apierror.Error](err); isRejected {
-		writes = &pgx.Batch{}
+		writes, decided = &pgx.Batch{}, outcome{}
 		result.errorCode, result.errorMessage = &rejection.Body.Code, &rejection.Body.Message
 	} else if err != nil {
 		return result, err

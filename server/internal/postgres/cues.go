@@ -21,17 +21,16 @@ func scanCue(row pgx.CollectableRow) (cue api.Cue, err error) {
 	return cue, err
 }
 
-// getLatestCuesSQL selects the latest cue, other than a flash, of each stage
-// and of each screen that matches its SQL condition.
-func getLatestCuesSQL(stageCondition, screenCondition string) string {
+// getLatestCuesSQL selects the latest cue, other than a flash, of each stage and screen in scope.
+func getLatestCuesSQL(scope snapshotScope) string {
 	const latest = `kind <> 'flash' ORDER BY sent_at DESC, id DESC LIMIT 1`
 	return `
 		SELECT ` + cueColumns + `
-		FROM (SELECT id FROM stages WHERE ` + stageCondition + `) AS stage,
+		FROM (SELECT id FROM stages WHERE id ` + scope.stageIDComparison + `) AS stage,
 			LATERAL (SELECT * FROM cues WHERE stage_id = stage.id AND screen_id IS NULL AND ` + latest + `) AS cues
 		UNION ALL
 		SELECT ` + cueColumns + `
-		FROM (SELECT id, stage_id FROM paired_screens WHERE ` + screenCondition + `) AS screen,
+		FROM (SELECT id, stage_id FROM paired_screens WHERE ` + scope.screenCondition + `) AS screen,
 			LATERAL (SELECT * FROM cues WHERE screen_id = screen.id AND stage_id = screen.stage_id AND NOT is_discarded AND ` + latest + `) AS cues`
 }
 

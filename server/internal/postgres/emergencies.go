@@ -92,6 +92,15 @@ func queueEmergencyMerge(writes *pgx.Batch, actor Actor, actionID uuid.UUID, sto
 		}
 		merged = show.MergeEmergency(*stored, incoming)
 	}
+	isUnchanged := stored != nil && merged == *stored
+	if !isUnchanged {
+		queueEmergencyWrite(writes, actor, stored, merged)
+	}
+	event, err := newEmergencyEvent(actor.OrganizationID, actionID, merged)
+	return outcome{events: []broadcast.Event{event}, isUnchanged: isUnchanged, stageID: merged.StageID}, err
+}
+
+func queueEmergencyWrite(writes *pgx.Batch, actor Actor, stored *api.Emergency, merged api.Emergency) {
 	var clearedBy *uuid.UUID
 	if !merged.Active && (stored == nil || stored.Active) {
 		clearedBy = &actor.ID
@@ -107,9 +116,6 @@ func queueEmergencyMerge(writes *pgx.Batch, actor Actor, actionID uuid.UUID, sto
 	}
 	writes.Queue(sql, merged.ID, merged.ShowID, merged.StageID, merged.Text, merged.Active, merged.RaisedBy,
 		merged.RaisedAt, merged.ClearedAt, clearedBy)
-	event, err := newEmergencyEvent(actor.OrganizationID, actionID, merged)
-	isUnchanged := stored != nil && merged == *stored
-	return outcome{events: []broadcast.Event{event}, isUnchanged: isUnchanged, stageID: merged.StageID}, err
 }
 
 // ListEmergencies returns one page of a show's emergencies, newest first, and the next page's cursor.

@@ -14,11 +14,15 @@ import (
 	"setcall/server/internal/show"
 )
 
+// touchedStagesSQL compares a stage id with those of show $1 that are in $2 or hold a set of $3.
+const touchedStagesSQL = `= ANY (ARRAY(
+	SELECT id FROM stages
+	WHERE show_id = $1 AND id = ANY ($2::uuid[] || ARRAY(SELECT DISTINCT stage_id FROM sets WHERE id = ANY ($3)))))`
+
 const isOtherStageLiveSQL = `
 	SELECT EXISTS (
-		SELECT FROM sets
-		WHERE state IN ('running', 'paused') AND stage_id = ANY (ARRAY(
-			SELECT id FROM stages WHERE id <> $1 AND show_id = (SELECT show_id FROM stages WHERE id = $1))))`
+		SELECT FROM sets JOIN stages ON stages.id = sets.stage_id
+		WHERE state IN ('running', 'paused') AND stages.id <> $1 AND show_id = (SELECT show_id FROM stages WHERE id = $1))`
 
 // ApplySetCommand applies set.command and returns the events of its acknowledgement.
 func (s *Store) ApplySetCommand(ctx context.Context, actor Actor, command api.SetCommand) ([]api.ServerEvent, error) {
@@ -28,7 +32,7 @@ func (s *Store) ApplySetCommand(ctx context.Context, actor Actor, command api.Se
 		name: "set.command", id: command.ActionID, payload: &command, issuedAt: &command.IssuedAt,
 		showIDSQL: showOfStageSQL, targetID: command.StageID,
 		queueReads: func(reads *pgx.Batch) {
-			queueStageReads(reads, &stages, `id = $1`, command.StageID)
+			queueStageReads(reads, &stages, `= $1`, command.StageID)
 			if command.Command == api.SetCommandNameCreate {
 				queueValue(reads, &isIDTaken, `SELECT EXISTS (SELECT FROM sets WHERE id = $1 AND stage_id <> $2)`,
 					command.SetID, command.StageID)
@@ -94,9 +98,7 @@ func (s *Store) ApplyOrderCommand(ctx context.Context, actor Actor, command api.
 		showIDSQL: `$2`, targetID: command.ShowID,
 		queueReads: func(reads *pgx.Batch) {
 			stageIDs, setIDs := getNamedIDs(command)
-			queueStageReads(reads, &oldStages,
-				`show_id = $1 AND id = ANY ($2::uuid[] || ARRAY(SELECT DISTINCT stage_id FROM sets WHERE id = ANY ($3)))`,
-				command.ShowID, stageIDs, setIDs)
+			queueStageReads(reads, &oldStages, touchedStagesSQL, command.ShowID, stageIDs, setIDs)
 		},
 		decide: func(scope actionScope, writes *pgx.Batch) (outcome, error) {
 			newStages, err := show.ApplyOrderCommand(oldStages, command)

@@ -70,7 +70,7 @@ func lockPlan(ctx context.Context, tx pgx.Tx, organizationID, showID uuid.UUID) 
 		return plan, err
 	}
 	reads := &pgx.Batch{}
-	queueStageReads(reads, &plan.Stages, `show_id = $1`, showID)
+	queueStageReads(reads, &plan.Stages, stagesOfShowSQL, showID)
 	err = tx.SendBatch(ctx, reads).Close()
 	return plan, err
 }
@@ -116,6 +116,8 @@ func queueStageNotices(ctx context.Context, tx pgx.Tx, writes *pgx.Batch, organi
 	var emergencies []api.Emergency
 	var helpRequests []api.HelpRequest
 	reads := &pgx.Batch{}
+	// The lock keeps a screen from being assigned to a stage between this read and its removal.
+	reads.Queue(`SELECT FROM stages WHERE id = ANY ($1) FOR UPDATE`, changes.removedIDs)
 	queueRows(reads, &screenIDs, pgx.RowTo[uuid.UUID],
 		`SELECT id FROM paired_screens WHERE stage_id = ANY ($1) OR stage_id = ANY ($2)`, changes.renamedIDs, changes.removedIDs)
 	queueRows(reads, &emergencies, scanEmergency,

@@ -21,23 +21,23 @@ const (
 	showOfScreenSQL  = `(SELECT show_id FROM stages WHERE id = ` + stageOfScreenSQL + `)`
 )
 
-// snapshotScope holds one SQL condition for each table that a snapshot reads.
+// snapshotScope holds the SQL that limits a snapshot's queries.
 type snapshotScope struct {
-	stages, screens, emergencies string
+	stageIDComparison, screenCondition, emergencyCondition string
 }
 
 var (
 	// In memberScope, $1 is a show.
 	memberScope = snapshotScope{
-		stages:      `show_id = $1`,
-		screens:     `stage_id IN (SELECT id FROM stages WHERE show_id = $1)`,
-		emergencies: `show_id = $1`,
+		stageIDComparison:  stagesOfShowSQL,
+		screenCondition:    `stage_id ` + stagesOfShowSQL,
+		emergencyCondition: `show_id = $1`,
 	}
 	// In screenScope, $1 is a screen.
 	screenScope = snapshotScope{
-		stages:      `id = ` + stageOfScreenSQL,
-		screens:     `id = $1`,
-		emergencies: `show_id = ` + showOfScreenSQL + ` AND (stage_id IS NULL OR stage_id = ` + stageOfScreenSQL + `)`,
+		stageIDComparison:  `= ` + stageOfScreenSQL,
+		screenCondition:    `id = $1`,
+		emergencyCondition: `show_id = ` + showOfScreenSQL + ` AND (stage_id IS NULL OR stage_id = ` + stageOfScreenSQL + `)`,
 	}
 )
 
@@ -50,9 +50,9 @@ type snapshotRows struct {
 }
 
 func (r *snapshotRows) queueContentReads(reads *pgx.Batch, scope snapshotScope, id uuid.UUID) {
-	queueStageReads(reads, &r.stages, scope.stages, id)
-	queueRows(reads, &r.cues, scanCue, getLatestCuesSQL(scope.stages, scope.screens), id)
-	queueRows(reads, &r.emergencies, scanEmergency, emergencyQuery+` WHERE `+scope.emergencies+` ORDER BY raised_at, id`, id)
+	queueStageReads(reads, &r.stages, scope.stageIDComparison, id)
+	queueRows(reads, &r.cues, scanCue, getLatestCuesSQL(scope), id)
+	queueRows(reads, &r.emergencies, scanEmergency, emergencyQuery+` WHERE `+scope.emergencyCondition+` ORDER BY raised_at, id`, id)
 }
 
 func (r *snapshotRows) queueMemberReads(reads *pgx.Batch, organizationID, showID uuid.UUID) {

@@ -13,12 +13,18 @@ const (
 		SELECT id, name, position, revision, curfew, minimum_changeover_s, last_transition_at, undoable_action
 		FROM stages`
 
-	setColumns = `id, stage_id, artist, position, planned_start, duration_s, state, started_at, paused_at, ended_at,
-		paused_total_s, extended_s, version`
+	setQuery = `
+		SELECT id, stage_id, artist, position, planned_start, duration_s, state, started_at, paused_at, ended_at,
+			paused_total_s::float8, extended_s, version
+		FROM sets`
+
+	// stagesOfShowSQL compares a stage id with the stages of show $1.
+	stagesOfShowSQL = `= ANY (ARRAY(SELECT id FROM stages WHERE show_id = $1))`
 
 	// insertSetsSQL takes a JSON array of api.StageSet.
 	insertSetsSQL = `
-		INSERT INTO sets (` + setColumns + `)
+		INSERT INTO sets (id, stage_id, artist, position, planned_start, duration_s, state,
+			started_at, paused_at, ended_at, paused_total_s, extended_s, version)
 		SELECT id, "stageId", artist, position, "plannedStart", "durationSeconds", replace(state, 'overrun', 'running'),
 			"startedAt", "pausedAt", "endedAt", "pausedTotalSeconds", "extendedSeconds", version
 		FROM json_to_recordset($1) AS changed (id uuid, "stageId" uuid, artist text, position integer,
@@ -42,13 +48,11 @@ func scanStage(row pgx.CollectableRow) (api.Stage, error) {
 	return stage, err
 }
 
-// queueStageReads reads the stages that match an SQL condition, with their sets
-// and without their cues.
-func queueStageReads(reads *pgx.Batch, stages *[]api.Stage, condition string, arguments ...any) {
-	queueRows(reads, stages, scanStage, stageQuery+` WHERE `+condition+` ORDER BY position`, arguments...)
-	setsSQL := `SELECT ` + setColumns + ` FROM sets
-		WHERE stage_id = ANY (ARRAY(SELECT id FROM stages WHERE ` + condition + `)) ORDER BY position`
-	reads.Queue(setsSQL, arguments...).Query(func(rows pgx.Rows) error {
+// queueStageReads reads stages with their sets and without their cues.
+// idComparison follows a stage id in SQL, as `= $1` does.
+func queueStageReads(reads *pgx.Batch, stages *[]api.Stage, idComparison string, arguments ...any) {
+	queueRows(reads, stages, scanStage, stageQuery+` WHERE id `+idComparison+` ORDER BY position`, arguments...)
+	reads.Queue(setQuery+` WHERE stage_id `+idComparison+` ORDER BY position`, arguments...).Query(func(rows pgx.Rows) error {
 		stagesByID := indexStages(*stages)
 		var set api.StageSet
 		// pgx decodes [16]byte and string directly, and their named types through reflection.
