@@ -31,13 +31,17 @@ test("Settings with a long name and blocked permissions", async ({
     name: "Maximiliana Featherstonehaugh-Wolfeschlegelstein de la Cruz",
     notifications: "denied",
   });
+  await openSettings(page);
   await page.evaluate(() => {
     window.setcallAdapters.localLinkPermissions.status = {
       wifi: "granted",
       bluetooth: "denied",
     };
+    window.setcallAdapters.appActivity.setForeground(true);
   });
-  await openSettings(page);
   await expect(page.getByText("Notifications are blocked")).toBeVisible();
   await capture(page, "settings-blocked");
+  await capture(page, "settings-bluetooth-blocked", () =>
+    page.getByText("over a blocked connection").scrollIntoViewIfNeeded(),
+  );
 });

@@ -113,6 +113,7 @@ test("a rate limit counts its wait down on the disabled button", async () => {
   expect(
     screen.getByRole("button", { name: "Try again in 1:20" }),
   ).toBeDisabled();
+  expect(screen.getByRole("alert")).toHaveTextContent(/in 2 minutes/);
 });
 
 test("the end of a rate limit enables the button and removes the error", async () => {

@@ -152,11 +152,13 @@ describe("alerts", () => {
   });
 
   test("warns when the Lock Screen countdown is turned off", async () => {
-    await renderSettings({
+    const { user } = await renderApp({
       arrange: ({ adapters }) => adapters.liveCountdown.setEnabled(false),
     });
 
-    expect(screen.getByRole("alert")).toHaveTextContent(/is turned off/);
+    await user.press(screen.getByRole("button", { name: "Settings" }));
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/Live Activities/);
   });
 });
 

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../../../components/ListRow";
-import { useAppServices } from "../../../hooks/useAppServices";
-import { usePermission } from "../hooks/usePermission";
+import { useLockScreenAvailability } from "../../../hooks/useLockScreenAvailability";
+import { useNotificationPermission } from "../hooks/useNotificationPermission";
 import { AllowButton } from "./AllowButton";
 import { PermissionRemedy } from "./PermissionRemedy";
 import { PermissionRow } from "./PermissionRow";
@@ -11,14 +11,8 @@ import { StatusText } from "./StatusText";
 
 export function AlertsSection() {
   const { t } = useTranslation("settings");
-  const { liveCountdown, notifications } = useAppServices().adapters;
-  const { status, requestPermission } = usePermission(
-    notifications.getPermission,
-    notifications.requestPermission,
-  );
-  const isLockScreenEnabled =
-    usePermission(liveCountdown.isEnabled, liveCountdown.requestPermission)
-      .status !== false;
+  const { status, requestPermission } = useNotificationPermission();
+  const lockScreen = useLockScreenAvailability();
   return (
     <SettingsSection title={t("sections.alerts")}>
       <PermissionRow
@@ -42,13 +36,13 @@ export function AlertsSection() {
         description={t("lockScreen.description")}
         trailing={
           <StatusText
-            label={t(isLockScreenEnabled ? "lockScreen.on" : "lockScreen.off")}
-            needsAttention={!isLockScreenEnabled}
+            label={t(lockScreen.isEnabled ? "lockScreen.on" : "lockScreen.off")}
+            needsAttention={!lockScreen.isEnabled}
           />
         }
       />
-      {!isLockScreenEnabled && (
-        <PermissionRemedy warning={t("lockScreen.offWarning")} />
+      {!lockScreen.isEnabled && (
+        <PermissionRemedy warning={lockScreen.disabledMessage} />
       )}
     </SettingsSection>
   );

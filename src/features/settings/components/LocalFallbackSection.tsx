@@ -1,10 +1,11 @@
-import { useAtom } from "jotai";
+import { useAtom, useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { SwitchRow } from "../../../components/SwitchRow";
+import { localLinkPermissionsAtom } from "../../../core/state/connection";
 import { isLocalFallbackEnabledAtom } from "../../../core/state/preferences";
 import { useAppServices } from "../../../hooks/useAppServices";
-import { usePermission } from "../hooks/usePermission";
+import { useDeviceErrorHandler } from "../hooks/useDeviceErrorHandler";
 import { AllowButton } from "./AllowButton";
 import { PermissionRemedy } from "./PermissionRemedy";
 import { PermissionRow } from "./PermissionRow";
@@ -12,13 +13,15 @@ import { SettingsSection } from "./SettingsSection";
 
 export function LocalFallbackSection() {
   const { t } = useTranslation("settings");
-  const { localLinkPermissions } = useAppServices().adapters;
+  const { localLink } = useAppServices();
+  const handleError = useDeviceErrorHandler();
   const [isEnabled, setIsEnabled] = useAtom(isLocalFallbackEnabledAtom);
-  const { status, requestPermission } = usePermission(
-    localLinkPermissions.getStatus,
-    localLinkPermissions.request,
-  );
+  const status = useAtomValue(localLinkPermissionsAtom);
   const statuses = Object.values(status ?? {});
+
+  function requestPermission() {
+    localLink.requestPermissions().catch(handleError);
+  }
 
   function handleChange(value: boolean) {
     setIsEnabled(value);

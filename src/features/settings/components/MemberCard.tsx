@@ -35,7 +35,7 @@ export function MemberCard({ member }: Props) {
         </AppText>
       </View>
       <View style={styles.text}>
-        <AppText variant="titleLarge">{member.displayName}</AppText>
+        <AppText variant="titleMedium">{member.displayName}</AppText>
         <AppText tone="muted">{member.email}</AppText>
         <AppText tone="muted">{member.organizationName}</AppText>
       </View>

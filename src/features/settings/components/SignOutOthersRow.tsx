@@ -8,11 +8,7 @@ import { ListRow } from "../../../components/ListRow";
 import { useAppServices } from "../../../hooks/useAppServices";
 import { useToast } from "../../../hooks/useToast";
 
-interface Props {
-  email: string;
-}
-
-export function SignOutOthersRow({ email }: Props) {
+export function SignOutOthersRow() {
   const { t } = useTranslation("settings");
   const { api } = useAppServices();
   const showToast = useToast();
@@ -43,7 +39,7 @@ export function SignOutOthersRow({ email }: Props) {
       <ConfirmDialog
         isVisible={isAsking}
         title={t("account.signOutOthersTitle")}
-        message={t("account.signOutOthersMessage", { email })}
+        message={t("account.signOutOthersMessage")}
         confirmLabel={t("account.signOutOthersConfirm")}
         isDestructive
         onConfirm={signOutOthers}

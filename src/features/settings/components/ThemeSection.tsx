@@ -5,11 +5,7 @@ import { ChoiceChips } from "../../../components/ChoiceChips";
 import { themePreferenceAtom } from "../../../core/state/preferences";
 import { SettingsSection } from "./SettingsSection";
 
-const THEME_CHOICES = [
-  { value: "system", icon: "theme-light-dark" },
-  { value: "dark", icon: "weather-night" },
-  { value: "light", icon: "white-balance-sunny" },
-] as const;
+const THEME_PREFERENCES = ["system", "dark", "light"] as const;
 
 export function ThemeSection() {
   const { t } = useTranslation("settings");
@@ -18,9 +14,9 @@ export function ThemeSection() {
     <SettingsSection title={t("sections.appearance")}>
       <ChoiceChips
         label={t("theme.label")}
-        options={THEME_CHOICES.map((choice) => ({
-          ...choice,
-          label: t(`theme.${choice.value}`),
+        options={THEME_PREFERENCES.map((value) => ({
+          value,
+          label: t(`theme.${value}`),
         }))}
         value={preference}
         onChange={(value) => setPreference(value)}

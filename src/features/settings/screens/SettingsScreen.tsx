@@ -48,7 +48,7 @@ export function SettingsScreen() {
         />
       </SettingsSection>
       <SettingsSection title={t("sections.account")}>
-        <SignOutOthersRow email={session.member.email} />
+        <SignOutOthersRow />
         <SignOutRow />
       </SettingsSection>
     </Screen>
