@@ -34,7 +34,6 @@ type Dependencies struct {
 // handler implements api.StrictServerInterface, one file a topic. A method
 // refuses a request by returning an *apierror.Error.
 type handler struct {
-	api.StrictServerInterface
 	spec            *openapi3.T
 	store           *postgres.Store
 	auth            *auth.Service

@@ -161,13 +161,13 @@ func (s *Store) MarkHelpRequestDelivered(ctx context.Context, organizationID, he
 	return s.withTransaction(ctx, func(tx pgx.Tx) error {
 		tag, err := tx.Exec(ctx, `UPDATE help_requests SET is_delivered = true
 			WHERE id = $2 AND NOT is_delivered AND `+stageInOrganizationSQL, organizationID, helpRequestID)
-		if err != nil || tag.RowsAffected() == 0 {
-			return err
-		}
-		rows, _ := tx.Query(ctx, helpRequestQuery+` WHERE id = $1`, helpRequestID)
-		request, err := pgx.CollectExactlyOneRow(rows, scanHelpRequest)
 		if err != nil {
 			return err
+		}
+		rows, _ := tx.Query(ctx, helpRequestQuery+` WHERE id = $2 AND `+stageInOrganizationSQL, organizationID, helpRequestID)
+		request, err := pgx.CollectExactlyOneRow(rows, scanHelpRequest)
+		if err != nil || tag.RowsAffected() == 0 {
+			return replaceNoRows(err, apierror.NotFound.WithMessage("help request %s does not exist", helpRequestID))
 		}
 		event, err := newHelpUpdatedEvent(organizationID, nil, request)
 		if err != nil {

@@ -188,7 +188,7 @@ func TestAnotherOrganizationCannotMarkARequestDelivered(t *testing.T) {
 	f := createShowFixture(t)
 	request := f.requestHelp(f.pairMonitor(f.mainID), "mic")
 
-	require.NoError(t, f.Store.MarkHelpRequestDelivered(t.Context(), f.CreateOrganization(t), request.ID))
+	require.ErrorIs(t, f.Store.MarkHelpRequestDelivered(t.Context(), f.CreateOrganization(t), request.ID), apierror.NotFound)
 
 	assert.False(t, f.getMemberHello().HelpRequests[0].IsDelivered)
 }
