@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import type { Action } from "../../src/models/Action";
 import { applyAction, applyActions } from "../../src/models/applyAction";
