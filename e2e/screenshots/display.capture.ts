@@ -111,7 +111,7 @@ test("monitor emergencies", async ({ api, openScreen }) => {
   }
   await api.sendAction("cue.send", { stageId, kind: "blackout" });
   const emergencyId = await captureEmergency(
-    "Severe weather is ten minutes away. Stop playing, switch off all amplifiers, and leave the stage by the rear steps. Follow the stewards in yellow to the shelter behind gate four. Do not take equipment.",
+    "Severe weather is ten minutes away. Stop playing, switch off all amplifiers, and leave the stage by the rear steps. Follow the stewards in yellow to the shelter behind gate four. Leave your equipment.",
     "longest",
   );
   await api.sendAction("emergency.clear", { showId, emergencyId });
