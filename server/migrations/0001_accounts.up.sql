@@ -51,7 +51,8 @@ CREATE TABLE screens (
     unpaired_at     timestamptz,
     last_seen       timestamptz NOT NULL DEFAULT now(),
     link            text NOT NULL DEFAULT 'offline' CHECK (link IN ('internet', 'local', 'offline')),
-    showing         jsonb,
+    -- Reports are only stored and forwarded, so json spares two conversions.
+    showing         json,
     -- gen_random_uuid is the only cryptographic random source that needs no extension.
     link_key        text NOT NULL
         DEFAULT encode(sha256(uuid_send(gen_random_uuid()) || uuid_send(gen_random_uuid())), 'hex'),

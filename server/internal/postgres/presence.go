@@ -19,39 +19,32 @@ type ScreenSighting struct {
 	Report []byte
 }
 
-// Presence writes skip locked rows, so they can neither deadlock with nor delay
-// an operator's edit of several screens. Each statement returns rows of
-// (id, org_id, is_changed, is_locked).
+// Presence writes skip locked rows, so they cannot deadlock with an operator's
+// edit of several screens. Each statement returns (id, org_id, is_changed).
 const (
+	// LATERAL probes the primary key. A prepared `id = ANY ($1)` may compare
+	// every row of the table with every id.
 	recordSightingsSQL = `
-		WITH sightings AS (
-			SELECT * FROM unnest($1::uuid[], $2::timestamptz[], $3::jsonb[]) AS input (id, seen_at, report)
-		), unlocked AS (
-			SELECT id, link FROM paired_screens WHERE id = ANY ($1) FOR NO KEY UPDATE SKIP LOCKED
-		), updated AS (
-			UPDATE screens
-			SET last_seen = greatest(screens.last_seen, sightings.seen_at),
-				link = 'internet',
-				showing = coalesce(sightings.report, screens.showing)
-			FROM sightings JOIN unlocked USING (id)
-			WHERE screens.id = sightings.id
-			RETURNING screens.id, unlocked.link <> 'internet' OR sightings.report IS NOT NULL AS is_changed
-		)
-		SELECT id, org_id, coalesce(updated.is_changed, false), updated.is_changed IS NULL
-		FROM paired_screens LEFT JOIN updated USING (id)
-		WHERE id = ANY ($1)`
+		UPDATE paired_screens AS screen
+		SET last_seen = greatest(screen.last_seen, sighting.seen_at),
+			link = 'internet',
+			showing = coalesce(sighting.report, screen.showing)
+		FROM unnest($1::uuid[], $2::timestamptz[], $3::json[]) AS sighting (id, seen_at, report),
+			LATERAL (SELECT link FROM screens WHERE id = sighting.id FOR NO KEY UPDATE SKIP LOCKED) AS previous
+		WHERE screen.id = sighting.id
+		RETURNING screen.id, screen.org_id, previous.link <> 'internet' OR sighting.report IS NOT NULL`
 
 	markOfflineSQL = `
 		UPDATE screens SET link = 'offline'
 		WHERE id IN (
 			SELECT id FROM screens WHERE link <> 'offline' AND last_seen < $1 FOR NO KEY UPDATE SKIP LOCKED
 		)
-		RETURNING id, org_id, true, false`
+		RETURNING id, org_id, true`
 )
 
 // RecordScreenSightings marks screens online, stores their reports and publishes
-// the changes. It returns the screens that were skipped because they were locked.
-func (s *Store) RecordScreenSightings(ctx context.Context, sightings []ScreenSighting) (lockedIDs []uuid.UUID, err error) {
+// the changes. A screen that is locked or unpaired is missing from writtenIDs.
+func (s *Store) RecordScreenSightings(ctx context.Context, sightings []ScreenSighting) (writtenIDs []uuid.UUID, err error) {
 	screenIDs := make([]uuid.UUID, len(sightings))
 	seenTimes := make([]time.Time, len(sightings))
 	reports := make([][]byte, len(sightings))
@@ -67,7 +60,7 @@ func (s *Store) MarkScreensOffline(ctx context.Context, cutoff time.Time) error 
 	return err
 }
 
-func (s *Store) updatePresence(ctx context.Context, sql string, arguments ...any) (lockedIDs []uuid.UUID, err error) {
+func (s *Store) updatePresence(ctx context.Context, sql string, arguments ...any) (writtenIDs []uuid.UUID, err error) {
 	err = s.withTransaction(ctx, func(tx pgx.Tx) error {
 		changedIDs := map[uuid.UUID][]uuid.UUID{}
 		batch := &pgx.Batch{}
@@ -76,14 +69,12 @@ func (s *Store) updatePresence(ctx context.Context, sql string, arguments ...any
 		batch.Queue(`SET LOCAL synchronous_commit = off`)
 		batch.Queue(sql, arguments...).Query(func(rows pgx.Rows) error {
 			var screenID, organizationID uuid.UUID
-			var isChanged, isLocked bool
-			_, err := pgx.ForEachRow(rows, []any{&screenID, &organizationID, &isChanged, &isLocked}, func() error {
+			var isChanged bool
+			_, err := pgx.ForEachRow(rows, []any{&screenID, &organizationID, &isChanged}, func() error {
 				if isChanged {
 					changedIDs[organizationID] = append(changedIDs[organizationID], screenID)
 				}
-				if isLocked {
-					lockedIDs = append(lockedIDs, screenID)
-				}
+				writtenIDs = append(writtenIDs, screenID)
 				return nil
 			})
 			return err
@@ -102,5 +93,5 @@ func (s *Store) updatePresence(ctx context.Context, sql string, arguments ...any
 	if err != nil {
 		return nil, fmt.Errorf("update presence: %w", err)
 	}
-	return lockedIDs, nil
+	return writtenIDs, nil
 }

@@ -33,7 +33,7 @@ func (s *Store) ListScreens(ctx context.Context, organizationID uuid.UUID) ([]ap
 
 // ListScreensByIDs returns those of the screens that are paired.
 func (s *Store) ListScreensByIDs(ctx context.Context, screenIDs []uuid.UUID) ([]api.PairedScreen, error) {
-	rows, _ := s.pool.Query(ctx, pairedScreenQuery+`WHERE sc.id = ANY($1)`, screenIDs)
+	rows, _ := s.pool.Query(ctx, pairedScreenQuery+`WHERE sc.id IN (SELECT unnest($1::uuid[]))`, screenIDs)
 	return pgx.CollectRows(rows, scanPairedScreen)
 }
 

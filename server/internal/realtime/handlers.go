@@ -1,7 +1,6 @@
 package realtime
 
 import (
-	"bytes"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -105,15 +104,6 @@ func (s *Server) recordReport(_ context.Context, c *connection, report api.Scree
 	if len(encoded) > maxReportBytes {
 		return nil, apierror.InvalidInput.WithMessage("report must be at most %d bytes, got %d", maxReportBytes, len(encoded))
 	}
-	// jsonb refuses NUL, which would fail the whole batch of reports.
-	if containsNUL(encoded) {
-		return nil, apierror.InvalidInput.WithMessage("report must not contain NUL")
-	}
 	s.presence.markReported(c, encoded)
 	return emptyAcknowledgement{}, nil
-}
-
-// containsNUL ignores escaped backslashes, so the literal text `\u0000` passes.
-func containsNUL(encodedJSON []byte) bool {
-	return bytes.Contains(bytes.ReplaceAll(encodedJSON, []byte(`\\`), nil), []byte(`\u0000`))
 }

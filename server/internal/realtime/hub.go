@@ -1,7 +1,6 @@
 package realtime
 
 import (
-	"encoding/json"
 	"maps"
 	"slices"
 	"sync"
@@ -140,18 +139,18 @@ func (h *hub) getConnectionCount() int {
 // dispatchEvent emits an event that a snapshot read earlier would lack.
 func (h *hub) dispatchEvent(event broadcast.Event) {
 	h.sequence.Add(1)
-	h.emit(event.Name, event.Payload, event.Rooms...)
+	data := []any{event.Name}
+	if event.Payload != nil {
+		data = append(data, event.Payload)
+	}
+	h.emit(data, event.Rooms...)
 }
 
-// emit encodes one packet for all recipients. payload is JSON, or nil for none.
-func (h *hub) emit(name string, payload json.RawMessage, rooms ...broadcast.Room) {
+// emit encodes one packet for all recipients. data is the event's name, then its payload if it has one.
+func (h *hub) emit(data []any, rooms ...broadcast.Room) {
 	recipients := h.listMembers(rooms...)
 	if len(recipients) == 0 {
 		return
-	}
-	data := []any{name}
-	if payload != nil {
-		data = append(data, payload)
 	}
 	packet := h.encoder.Encode(&parser.Packet{Type: parser.EVENT, Data: data})[0].String()
 	for _, c := range recipients {

@@ -123,23 +123,20 @@ func (p *presenceTracker) run(ctx context.Context) {
 func (p *presenceTracker) writeSightings(ctx context.Context) error {
 	var err error
 	for batch := range slices.Chunk(p.takePending(), maxBatchSize) {
-		var lockedIDs []uuid.UUID
+		var writtenIDs []uuid.UUID
 		if err == nil {
-			lockedIDs, err = p.writeBatch(ctx, batch)
+			writtenIDs, err = p.writeBatch(ctx, batch)
 		}
 		for _, item := range batch {
-			if err != nil || slices.Contains(lockedIDs, item.ScreenID) {
+			if !slices.Contains(writtenIDs, item.ScreenID) {
 				p.restoreSighting(item)
 			}
-		}
-		if len(lockedIDs) > 0 {
-			p.wakeup.send()
 		}
 	}
 	return err
 }
 
-func (p *presenceTracker) writeBatch(ctx context.Context, batch []sighting) (lockedIDs []uuid.UUID, err error) {
+func (p *presenceTracker) writeBatch(ctx context.Context, batch []sighting) (writtenIDs []uuid.UUID, err error) {
 	ctx, cancel := context.WithTimeout(ctx, databaseTimeout)
 	defer cancel()
 	sightings := make([]postgres.ScreenSighting, len(batch))

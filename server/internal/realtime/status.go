@@ -2,7 +2,6 @@ package realtime
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"log/slog"
 	"maps"
@@ -83,22 +82,22 @@ func (e *statusEmitter) run(ctx context.Context) {
 
 func (e *statusEmitter) emitStatuses(ctx context.Context, organizationID uuid.UUID, screenIDs []uuid.UUID) error {
 	for batch := range slices.Chunk(screenIDs, maxBatchSize) {
-		payload, err := e.readStatus(ctx, batch)
+		status, err := e.readStatus(ctx, batch)
 		if err != nil {
 			return err
 		}
-		e.hub.emit("screen.status", payload, broadcast.OrganizationRoom(organizationID))
+		e.hub.emit([]any{"screen.status", status}, broadcast.OrganizationRoom(organizationID))
 	}
 	return nil
 }
 
 // readStatus reports a screen that is no longer paired as removed.
-func (e *statusEmitter) readStatus(ctx context.Context, screenIDs []uuid.UUID) (json.RawMessage, error) {
+func (e *statusEmitter) readStatus(ctx context.Context, screenIDs []uuid.UUID) (api.ScreenStatus, error) {
 	ctx, cancel := context.WithTimeout(ctx, databaseTimeout)
 	defer cancel()
 	screens, err := e.store.ListScreensByIDs(ctx, screenIDs)
 	if err != nil {
-		return nil, fmt.Errorf("read %d screens: %w", len(screenIDs), err)
+		return api.ScreenStatus{}, fmt.Errorf("read %d screens: %w", len(screenIDs), err)
 	}
 	status := api.ScreenStatus{Screens: screens, RemovedScreenIds: []uuid.UUID{}}
 	for _, screenID := range screenIDs {
@@ -106,5 +105,5 @@ func (e *statusEmitter) readStatus(ctx context.Context, screenIDs []uuid.UUID) (
 			status.RemovedScreenIds = append(status.RemovedScreenIds, screenID)
 		}
 	}
-	return json.Marshal(status)
+	return status, nil
 }
