@@ -1,27 +1,26 @@
 import { capture } from "../support/capture";
+import { getButton } from "../support/controlSteps";
 import { expect, test } from "../support/fixtures";
 import { FUTURE_DATE } from "../support/orderSteps";
 
 test("shows", async ({ api, openOperator }) => {
   const { page } = await openOperator();
-  const getButton = (name: string) =>
-    page.getByRole("button", { name, exact: true });
   await expect(page.getByText("No shows yet")).toBeVisible();
   await capture(page, "shows-empty");
 
-  await getButton("New show").click();
-  await getButton("Add stage").click();
+  await getButton(page, "New show").click();
+  await getButton(page, "Add stage").click();
   await page.getByRole("textbox", { name: "Stage 1 name" }).fill("Main Stage");
-  await getButton("Create show").click();
+  await getButton(page, "Create show").click();
   await capture(page, "shows-new-invalid");
   await page.getByRole("button", { name: /^Date/ }).click();
   await capture(page, "shows-date-picker");
-  await getButton("OK").click();
+  await getButton(page, "OK").click();
   await page.getByRole("button", { name: /^Time zone/ }).click();
   await capture(page, "shows-time-zone");
-  await getButton("London").click();
-  await getButton("Back").click();
-  await getButton("Discard").click();
+  await getButton(page, "London").click();
+  await getButton(page, "Back").click();
+  await getButton(page, "Discard").click();
 
   const stageNames = ["Main Stage", "Forest Tent", "Harbour Stage"];
   const { stageId } = await api.createShow({
@@ -35,19 +34,19 @@ test("shows", async ({ api, openOperator }) => {
     date: FUTURE_DATE,
     timeZone: "America/Los_Angeles",
   });
-  await page.getByRole("button", { name: /3 stages/ }).click();
+  await page.getByRole("button", { name: /3\sstages/ }).click();
   await page.getByRole("tab", { name: "Shows" }).click();
   await expect(page.getByText("Upcoming")).toBeVisible();
   await capture(page, "shows-list");
 
-  await getButton("Options for Northlight Festival").click();
+  await getButton(page, "Options for Northlight Festival").click();
   await capture(page, "shows-menu");
-  await getButton("Duplicate").click();
+  await getButton(page, "Duplicate").click();
   await capture(page, "shows-duplicate");
-  await getButton("Close").click();
-  await getButton("Options for Northlight Festival").click();
-  await getButton("Edit show").click();
-  await getButton("Add a curfew").first().click();
+  await getButton(page, "Close").click();
+  await getButton(page, "Options for Northlight Festival").click();
+  await getButton(page, "Edit show").click();
+  await getButton(page, "Add a curfew").first().click();
   await capture(page, "shows-edit");
 });
 

@@ -28,7 +28,10 @@ export function useUnsavedChangesGuard(hasChanges: boolean) {
 
   function leave(navigate: () => void = navigation.goBack) {
     isLeavingRef.current = true;
-    navigate();
+    // The operator may have left while the save was in flight.
+    if (navigation.isFocused()) {
+      navigate();
+    }
   }
 
   const dialog = blockedAction && (

@@ -39,23 +39,12 @@ export function SetForm({ show, stage, set }: Props) {
 
   return (
     <Sheet
+      // A conflict remounts the sheet, which scrolls it to the notice.
+      key={String(editor.hasConflict)}
       title={t(set ? "form.editTitle" : "addSet")}
       subtitle={[stage.name, zoneLabel].filter(Boolean).join(" · ")}
       footer={
         <>
-          {set && editor.hasConflict && (
-            <Notice
-              title={t("common:actionError.stale")}
-              message={t("form.currentValues", {
-                artist: set.artist,
-                start: formatTime(set.plannedStart),
-                minutes: Math.round(set.durationSeconds / 60),
-              })}
-            />
-          )}
-          {editor.wasDeleted && hasEdits && (
-            <Notice title={t("form.deleted")} message={t("form.deletedHint")} />
-          )}
           <FieldError message={editor.saveError} />
           <TwoTapButton
             variant="primary"
@@ -69,6 +58,19 @@ export function SetForm({ show, stage, set }: Props) {
         </>
       }
     >
+      {set && editor.hasConflict && (
+        <Notice
+          title={t("common:actionError.stale")}
+          message={t("form.currentValues", {
+            artist: set.artist,
+            start: formatTime(set.plannedStart),
+            minutes: Math.round(set.durationSeconds / 60),
+          })}
+        />
+      )}
+      {editor.wasDeleted && (
+        <Notice title={t("form.deleted")} message={t("form.deletedHint")} />
+      )}
       <SetFields
         form={form}
         isNew={!set}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../../app/spacing";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
 import { EmptyState } from "../../../components/EmptyState";
 import { FloatingButton } from "../../../components/FloatingButton";
 import { layoutStyles } from "../../../components/layoutStyles";
@@ -62,7 +63,7 @@ export function StageOrder({ show, stage }: Props) {
     <View style={layoutStyles.fill}>
       <SetList show={show} stage={stage} sets={sets} onReorder={setOrder} />
       {hasDraft ? (
-        <View style={[layoutStyles.column, styles.draftBar]}>
+        <Card style={[layoutStyles.column, styles.draftBar]}>
           <AppText
             aria-live="polite"
             tone={hasListChanged ? "warning" : "muted"}
@@ -84,7 +85,7 @@ export function StageOrder({ show, stage }: Props) {
               style={styles.saveButton}
             />
           </View>
-        </View>
+        </Card>
       ) : (
         <FloatingButton {...addAction} />
       )}
@@ -93,6 +94,11 @@ export function StageOrder({ show, stage }: Props) {
 }
 
 const styles = StyleSheet.create({
-  draftBar: { gap: spacing.sm, paddingVertical: spacing.md },
+  draftBar: {
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
   saveButton: { flex: 2 },
 });

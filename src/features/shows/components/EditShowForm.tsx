@@ -69,23 +69,11 @@ export function EditShowForm({ initialSnapshot }: Props) {
 
   return (
     <Screen
+      // A conflict remounts the screen, which scrolls it to the notice.
+      key={version}
       title={t("menu.edit")}
       footer={
         <>
-          {update.data === "stale" && (
-            <Notice
-              title={t("common:actionError.stale")}
-              message={t("form.merged")}
-            />
-          )}
-          {removedSetCount > 0 && (
-            <Notice
-              title={t("form.removedSets", { count: removedSetCount })}
-              message={t("form.removedStages", {
-                names: removedStages.map(({ name }) => name).join(", "),
-              })}
-            />
-          )}
           <FieldError
             message={
               errors
@@ -99,7 +87,11 @@ export function EditShowForm({ initialSnapshot }: Props) {
           <TwoTapButton
             variant="primary"
             label={t("form.save")}
-            effect={t("form.saveEffect")}
+            effect={
+              removedSetCount > 0
+                ? t("form.removedSets", { count: removedSetCount })
+                : t("form.saveEffect")
+            }
             targetKey={JSON.stringify(draft)}
             isDisabled={!hasChanges}
             isLoading={update.isPending}
@@ -108,12 +100,26 @@ export function EditShowForm({ initialSnapshot }: Props) {
         </>
       }
     >
+      {update.data === "stale" && (
+        <Notice
+          title={t("common:actionError.stale")}
+          message={t("form.merged")}
+        />
+      )}
       <ShowFields
         isNew={false}
         draft={draft}
         errors={errors}
         onChange={setDraft}
       />
+      {removedSetCount > 0 && (
+        <Notice
+          title={t("form.removedSets", { count: removedSetCount })}
+          message={t("form.removedStages", {
+            names: removedStages.map(({ name }) => name).join(", "),
+          })}
+        />
+      )}
       {guard.dialog}
     </Screen>
   );

@@ -41,6 +41,10 @@ export function ShowCard({
     t("card.sets", { count: show.setCount }),
     zoneLabel,
   ];
+  // No-break spaces keep each detail on one line.
+  const detailsText = details
+    .flatMap((detail) => detail?.replace(/ /g, "\u00a0") ?? [])
+    .join(" · ");
   const tileText = isOpen && { color: colors.onPrimaryContainer };
   return (
     <Card style={styles.card}>
@@ -64,7 +68,7 @@ export function ShowCard({
           <AppText variant="titleMedium" numberOfLines={2} style={styles.name}>
             {show.name}
           </AppText>
-          <AppText tone="muted">{details.filter(Boolean).join(" · ")}</AppText>
+          <AppText tone="muted">{detailsText}</AppText>
           {(show.isLive || isOpen) && (
             <View style={[layoutStyles.row, styles.chips]}>
               {show.isLive && (

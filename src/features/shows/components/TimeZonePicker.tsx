@@ -1,8 +1,9 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { AppBar } from "../../../components/AppBar";
 import { EmptyState } from "../../../components/EmptyState";
@@ -41,7 +42,7 @@ export function TimeZonePicker({ value, onSelect, onClose }: Props) {
           onChangeText={setQuery}
           autoCorrect={false}
           inputMode="search"
-          style={layoutStyles.column}
+          style={[layoutStyles.column, styles.search]}
         />
         {options.length === 0 ? (
           <EmptyState
@@ -73,3 +74,7 @@ export function TimeZonePicker({ value, onSelect, onClose }: Props) {
     </KeyboardSafeView>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { marginBottom: spacing.sm },
+});
