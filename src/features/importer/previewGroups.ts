@@ -13,8 +13,8 @@ export interface PreviewItem extends Omit<ImportRow, "change" | "lineNumber"> {
 }
 
 export interface PreviewGroup {
-  /** Null for the rows with errors or warnings, of every stage. */
-  stageName: string | null;
+  kind: "problems" | "changes" | "stage";
+  stageName?: string;
   items: PreviewItem[];
 }
 
@@ -38,7 +38,10 @@ function compareStarts(a: PreviewItem, b: PreviewItem): number {
   return Number(startA > startB) - Number(startA < startB);
 }
 
-/** Returns the non-empty groups: rows to check, errors first, and then each stage in running order. */
+/**
+ * Returns the non-empty groups: rows to check with errors first, the changes of
+ * a revision, and then each stage in running order.
+ */
 export function groupPreview(
   preview: ImportPreview,
   stages: Stage[],
@@ -65,13 +68,21 @@ export function groupPreview(
     itemsByStage.set(item.stageName, items);
   }
 
-  return [
-    { stageName: null, items: problems },
-    ...[...itemsByStage].map(([stageName, items]) => ({
-      stageName,
-      items: items.sort(compareStarts),
-    })),
-  ].filter(({ items }) => items.length > 0);
+  const stageGroups = [...itemsByStage].map(([stageName, items]) => ({
+    kind: "stage" as const,
+    stageName,
+    items: items.sort(compareStarts),
+  }));
+  const stageItems = stageGroups.flatMap(({ items }) => items);
+  const isRevision = stageItems.some(({ change }) => change !== "create");
+  const changes = stageItems.filter(({ change }) => change !== "unchanged");
+
+  const groups: PreviewGroup[] = [
+    { kind: "problems", items: problems },
+    { kind: "changes", items: isRevision ? changes : [] },
+    ...stageGroups,
+  ];
+  return groups.filter(({ items }) => items.length > 0);
 }
 
 export function countChanges({ rows }: ImportPreview) {

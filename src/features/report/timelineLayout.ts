@@ -14,6 +14,8 @@ const PREFERRED_POINTS_PER_MS = 1.6 / MINUTE_MS;
 const MAX_WIDTH = 2400;
 const MIN_TICK_SPACING = 72;
 const MIN_BAR_WIDTH = 2;
+/** Separates the two sets of a changeover. */
+const BAR_GAP = 1;
 
 export interface Bar {
   left: number;
@@ -65,7 +67,7 @@ export function layOutTimeline(
   function createBar({ startMs, endMs }: (typeof intervals)[number]): Bar {
     return {
       left: (startMs - originMs) * scale,
-      width: Math.max((endMs - startMs) * scale, MIN_BAR_WIDTH),
+      width: Math.max((endMs - startMs) * scale - BAR_GAP, MIN_BAR_WIDTH),
     };
   }
 

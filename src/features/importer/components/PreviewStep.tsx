@@ -15,6 +15,12 @@ import { ApplyFooter } from "./ApplyFooter";
 import { PreviewRow } from "./PreviewRow";
 import { PreviewSummary } from "./PreviewSummary";
 
+const GROUP_ICONS = {
+  problems: "alert-outline",
+  changes: "pencil-outline",
+  stage: undefined,
+} as const;
+
 interface Props {
   preview: ImportPreview;
   snapshot: Snapshot;
@@ -68,11 +74,11 @@ export function PreviewStep({
       )}
       <ChoiceChips
         label={t("preview.groups")}
-        options={groups.map(({ stageName, items }, index) => ({
+        options={groups.map(({ kind, stageName, items }, index) => ({
           value: index,
-          icon: stageName === null ? "alert-outline" : undefined,
+          icon: GROUP_ICONS[kind],
           label: t("preview.group", {
-            name: stageName ?? t("preview.problems"),
+            name: kind === "stage" ? stageName : t(`preview.${kind}`),
             count: items.length,
           }),
         }))}
@@ -104,7 +110,7 @@ export function PreviewStep({
           <PreviewRow
             item={item}
             timeZone={show.timeZone}
-            hasStageName={group?.stageName === null}
+            hasStageName={group?.kind !== "stage"}
             isDeleted={item.change === "missing" && isDeletingMissingSets}
           />
         )}

@@ -17,7 +17,7 @@ import { SheetIllustration } from "./SheetIllustration";
 
 interface Props {
   pastedText: string;
-  failure: { error: Error; fileName: string; retry(): void } | null;
+  failure: { error: Error; retry(): void } | null;
   onChangePastedText(text: string): void;
   onSubmit(file: PickedFile): void;
 }
@@ -56,21 +56,21 @@ export function SourceStep({
   return (
     <Screen
       title={t("title")}
-      hasConnectionBanner
       footer={
-        <Button
-          label={t("source.previewRows")}
-          variant="tonal"
-          isDisabled={pastedText.trim() === ""}
-          onPress={submitPastedText}
-        />
+        pastedText.trim() !== "" && (
+          <Button
+            label={t("source.previewRows")}
+            variant="primary"
+            onPress={submitPastedText}
+          />
+        )
       }
     >
       {failure && (
         <Notice
           icon="alert-circle-outline"
           tone="overrun"
-          title={t("source.failed", { name: failure.fileName })}
+          title={t("source.failed")}
           message={getImportErrorMessage(failure.error)}
         />
       )}

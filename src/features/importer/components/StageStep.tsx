@@ -13,18 +13,11 @@ import type { ImportPreview, Snapshot } from "../../../models/protocol";
 interface Props {
   preview: ImportPreview;
   snapshot: Snapshot;
-  fileName: string;
   onSelect(stageId: string): void;
   onStartOver(): void;
 }
 
-export function StageStep({
-  preview,
-  snapshot,
-  fileName,
-  onSelect,
-  onStartOver,
-}: Props) {
+export function StageStep({ preview, snapshot, onSelect, onStartOver }: Props) {
   const { t } = useTranslation("importer");
   return (
     <Screen
@@ -43,7 +36,7 @@ export function StageStep({
           {t("stage.title")}
         </AppText>
         <AppText variant="bodyLarge" tone="muted">
-          {t("stage.message", { name: fileName, count: preview.rows.length })}
+          {t("stage.message", { count: preview.rows.length })}
         </AppText>
       </View>
       <View style={styles.stages}>

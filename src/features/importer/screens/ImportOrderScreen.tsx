@@ -29,10 +29,9 @@ export function ImportOrderScreen({
 
   function renderStep() {
     if (upload.isPending) {
-      const { name } = upload.variables.file;
       return (
         <Screen title={t("title")}>
-          <LoadingState message={t("source.reading", { name })} />
+          <LoadingState message={t("source.reading")} />
         </Screen>
       );
     }
@@ -44,7 +43,6 @@ export function ImportOrderScreen({
             upload.isError
               ? {
                   error: upload.error,
-                  fileName: upload.variables.file.name,
                   retry: () => upload.mutate(upload.variables),
                 }
               : null
@@ -59,7 +57,6 @@ export function ImportOrderScreen({
     return preview.needsStage && preview.rows.length > 0 ? (
       <StageStep
         {...upload.data}
-        fileName={file.name}
         onSelect={(stageId) => upload.mutate({ file, stageId })}
         onStartOver={upload.reset}
       />

@@ -49,7 +49,7 @@ export function Timeline({ stage, timeZone }: Props) {
     viewportWidth,
   );
   const barColors = {
-    plan: { fill: colors.track, text: colors.onSurface },
+    plan: { fill: colors.outlineVariant, text: colors.onSurface },
     actual: { fill: colors.primary, text: colors.onPrimary },
     overrun: { fill: colors.overrun, text: colors.surface },
     live: { fill: colors.running, text: colors.surface },
@@ -108,7 +108,7 @@ export function Timeline({ stage, timeZone }: Props) {
                 x2={left + 0.5}
                 y1={0}
                 y2={HEIGHT}
-                stroke={colors.outlineVariant}
+                stroke={colors.track}
               />
             ))}
             {items.map(
@@ -118,7 +118,7 @@ export function Timeline({ stage, timeZone }: Props) {
                     key={set.setId}
                     points={getConnectorPoints(plan, actual)}
                     fill={colors.primary}
-                    fillOpacity={0.18}
+                    fillOpacity={0.12}
                   />
                 ),
             )}
