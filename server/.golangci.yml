@@ -15,6 +15,10 @@ linters:
   exclusions:
     presets:
       - std-error-handling
+    rules:
+      # Tests stop their own processes and listeners in cleanup functions.
+      - path: _test\.go
+        linters: [noctx]
 formatters:
   enable:
     - gofmt

@@ -97,6 +97,21 @@ func TestWrongCodesAreLimitedPerClient(t *testing.T) {
 	require.Equal(t, 5, counts[api.ErrorCodeRateLimited])
 }
 
+func TestBlockedSignInRequestsLeaveConnectionsForMembers(t *testing.T) {
+	server := servertest.Start(t)
+	member := server.SignInNewMember(t)
+	unlockTable := server.LockTable(t, "rate_limits")
+	results := make(chan codeCounts)
+	go func() { results <- requestCodes(t, server, uninvitedEmail, 20) }()
+	server.WaitUntilBlocked(t)
+
+	for range 20 {
+		member.Send(t, "GET", "/screens", nil).RequireStatus(t, http.StatusOK)
+	}
+	unlockTable()
+	require.Equal(t, codeCounts{api.ErrorCodeNotInvited: 20}, <-results)
+}
+
 func TestClientIsIdentifiedByForwardingHeaderOnlyBehindATrustedProxy(t *testing.T) {
 	for name, testCase := range map[string]struct {
 		options                     []servertest.Option

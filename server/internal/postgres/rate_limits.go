@@ -23,16 +23,27 @@ type RateLimit struct {
 // ConsumeRateLimits counts one hit on every limit, or returns
 // apierror.RateLimited and counts none.
 func (s *Store) ConsumeRateLimits(ctx context.Context, limits []RateLimit) error {
-	return s.withTransaction(ctx, func(tx pgx.Tx) error {
+	return s.withRateLimitTransaction(ctx, func(tx pgx.Tx) error {
 		return consumeRateLimits(ctx, tx, limits)
 	})
 }
 
 // RefundRateLimits removes one hit from every limit.
 func (s *Store) RefundRateLimits(ctx context.Context, limits []RateLimit) error {
-	return s.withTransaction(ctx, func(tx pgx.Tx) error {
+	return s.withRateLimitTransaction(ctx, func(tx pgx.Tx) error {
 		return refundRateLimits(ctx, tx, limits)
 	})
+}
+
+// withRateLimitTransaction runs one transaction at a time. They serve requests
+// that need no token and wait on each other's counters, so a flood of them
+// would otherwise take every pool connection from a running show.
+func (s *Store) withRateLimitTransaction(ctx context.Context, operation func(tx pgx.Tx) error) error {
+	if err := s.rateLimitSemaphore.Acquire(ctx, 1); err != nil {
+		return err
+	}
+	defer s.rateLimitSemaphore.Release(1)
+	return s.withTransaction(ctx, operation)
 }
 
 // consumeRateLimits locks the counters until tx ends. Callers that share keys
@@ -79,7 +90,7 @@ func refundRateLimits(ctx context.Context, tx pgx.Tx, limits []RateLimit) error 
 // are committed. Any other outcome costs no hit.
 func (s *Store) withGuessLimits(ctx context.Context, limits []RateLimit, guess func(tx pgx.Tx) error) error {
 	var guessError error
-	err := s.withTransaction(ctx, func(tx pgx.Tx) error {
+	err := s.withRateLimitTransaction(ctx, func(tx pgx.Tx) error {
 		if err := consumeRateLimits(ctx, tx, limits); err != nil {
 			return err
 		}

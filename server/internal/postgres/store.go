@@ -11,13 +11,15 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/sync/semaphore"
 )
 
 const defaultConnectTimeout = 5 * time.Second
 
 // Store runs the server's operations on a connection pool.
 type Store struct {
-	pool *pgxpool.Pool
+	pool               *pgxpool.Pool
+	rateLimitSemaphore *semaphore.Weighted
 }
 
 // Open connects to the database at databaseURL.
@@ -41,7 +43,7 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 		}
 		return nil, fmt.Errorf("DATABASE_URL: %w", err)
 	}
-	return &Store{pool: pool}, nil
+	return &Store{pool: pool, rateLimitSemaphore: semaphore.NewWeighted(1)}, nil
 }
 
 // Pool returns the connection pool.

@@ -34,16 +34,10 @@ func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
 func TestShutdownFinishesARunningRequest(t *testing.T) {
 	server := servertest.Start(t)
 	member := server.SignInNewMember(t)
-	blocker, err := server.Store.Pool().Begin(t.Context())
-	require.NoError(t, err)
-	_, err = blocker.Exec(t.Context(), `LOCK TABLE members`)
-	require.NoError(t, err)
+	unlockTable := server.LockTable(t, "members")
 	responses := make(chan servertest.Response, 1)
 	go func() { responses <- member.Send(t, "GET", "/screens", nil) }()
-	require.Eventually(t, func() bool {
-		return servertest.QueryValue[bool](t, server,
-			`SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation')`)
-	}, waitTimeout, pollInterval)
+	server.WaitUntilBlocked(t)
 
 	stopped := make(chan struct{})
 	go func() { server.Shutdown(); close(stopped) }()
@@ -51,7 +45,7 @@ func TestShutdownFinishesARunningRequest(t *testing.T) {
 		connection, err := new(net.Dialer).DialContext(t.Context(), "tcp", server.Address)
 		return err != nil || connection.Close() != nil
 	}, waitTimeout, pollInterval)
-	require.NoError(t, blocker.Rollback(t.Context()))
+	unlockTable()
 
 	(<-responses).RequireStatus(t, http.StatusOK)
 	<-stopped

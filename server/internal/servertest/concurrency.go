@@ -1,8 +1,13 @@
 package servertest
 
 import (
+	"context"
 	"encoding/json"
 	"sync"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
 
 	"setcall/server/internal/api"
 )
@@ -26,4 +31,24 @@ func SendConcurrently(requestCount int, send func(index int) Response) map[api.E
 		countsByCode[body.Code]++
 	}
 	return countsByCode
+}
+
+// LockTable blocks the server's queries on table until unlock is called or the test ends.
+func (s *Server) LockTable(t testing.TB, table string) (unlock func()) {
+	t.Helper()
+	tx, err := s.Store.Pool().Begin(t.Context())
+	require.NoError(t, err)
+	unlock = sync.OnceFunc(func() { require.NoError(t, tx.Rollback(context.WithoutCancel(t.Context()))) })
+	t.Cleanup(unlock)
+	_, err = tx.Exec(t.Context(), "LOCK TABLE "+table)
+	require.NoError(t, err)
+	return unlock
+}
+
+// WaitUntilBlocked returns once a query waits for a table that LockTable holds.
+func (s *Server) WaitUntilBlocked(t testing.TB) {
+	t.Helper()
+	require.Eventually(t, func() bool {
+		return QueryValue[bool](t, s, `SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation')`)
+	}, 20*time.Second, 10*time.Millisecond)
 }
