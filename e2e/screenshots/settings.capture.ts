@@ -1,5 +1,6 @@
 import { capture } from "../support/capture";
 import { expect, test } from "../support/fixtures";
+import { openOrderTab, openSet } from "../support/orderSteps";
 import { openSettings } from "../support/signInSteps";
 
 test("Settings", async ({ openOperator }) => {
@@ -44,4 +45,19 @@ test("Settings with a long name and blocked permissions", async ({
   await capture(page, "settings-bluetooth-blocked", () =>
     page.getByText("over a blocked connection").scrollIntoViewIfNeeded(),
   );
+});
+
+test("signing out with a queue", async ({ api, openOperator }) => {
+  const { showId, stageId } = await api.createShow();
+  await api.createSet(stageId, { artist: "Low Tide" });
+  const { page, uplink } = await openOperator({ showId });
+  await openOrderTab(page);
+  await openSet(page, "Low Tide");
+  uplink.cut();
+  await page.getByRole("button", { name: "Delete" }).click();
+  await page.getByRole("button", { name: "Tap again" }).click();
+  await openSettings(page);
+  await page.getByRole("button", { name: "Sign out", exact: true }).click();
+  await expect(page.getByText("1 change hasn’t been sent")).toBeVisible();
+  await capture(page, "settings-sign-out-queue");
 });
