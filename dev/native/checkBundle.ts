@@ -9,28 +9,53 @@ import {
   runReactNative,
 } from "./projectFiles";
 
+type Platform = "android" | "ios";
+
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const hermesDirectory =
   process.platform === "darwin" ? "osx-bin" : "linux64-bin";
 
-/** Builds the production bundle, and compiles it as a release build does. */
-export function checkBundle(platform: "android" | "ios") {
-  const bundlePath = `${CHECK_DIRECTORY}/${platform}.js`;
+function buildBundle(
+  platform: Platform,
+  entryPath: string,
+  bundleName: string,
+) {
+  const bundlePath = `${CHECK_DIRECTORY}/${bundleName}.js`;
   runReactNative(
     "bundle",
     `--platform=${platform}`,
     "--dev=false",
     "--minify=false",
-    "--entry-file=index.js",
+    `--entry-file=${entryPath}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   );
+  return bundlePath;
+}
 
-  const { sources }: { sources: string[] } = JSON.parse(
+export function checkIntl() {
+  const bundlePath = buildBundle("ios", "dev/native/intlProbe.ts", "intl");
+  assert.deepEqual(JSON.parse(runProgram(process.execPath, [bundlePath])), {
+    isPolyfilled: true,
+    deviceDate: "Sunday, July 18, 2027",
+    pluralCategory: "one",
+    times: ["12:00", "13:00", "09:30", "17:30"],
+  });
+}
+
+/** Builds the production bundle, and compiles it as a release build does. */
+export function checkBundle(platform: Platform) {
+  const bundlePath = buildBundle(platform, "index.js", platform);
+
+  const { sections }: IndexSourceMap = JSON.parse(
     readText(`${bundlePath}.map`),
   );
-  const modulePaths = sources.map((source) =>
-    path.relative(resolvePath("."), source),
-  );
+  const modulePaths = sections
+    .flatMap(({ map }) => map.sources)
+    .map((source) => path.relative(resolvePath("."), source));
   assert.ok(modulePaths.includes("index.js"), "the source map lacks index.js");
   assert.deepEqual(
     modulePaths.filter((modulePath) =>

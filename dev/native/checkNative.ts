@@ -3,8 +3,7 @@
 import { mkdirSync, rmSync } from "node:fs";
 
 import { checkAndroidResources, checkManifest } from "./checkAndroid";
-import { checkBundle } from "./checkBundle";
-import { checkIntl } from "./checkIntl";
+import { checkBundle, checkIntl } from "./checkBundle";
 import {
   checkAssetCatalog,
   checkPlists,

@@ -8,7 +8,7 @@ const CONNECT_TIMEOUT_MS = 3000;
 interface Socket {
   on(event: "data", listener: (data: Uint8Array | string) => void): unknown;
   on(event: "error", listener: (error: Error) => void): unknown;
-  on(event: "close", listener: () => void): unknown;
+  on(event: "close" | "end", listener: () => void): unknown;
   setNoDelay(noDelay: boolean): unknown;
   write(bytes: Uint8Array): unknown;
   destroy(): unknown;
@@ -51,6 +51,8 @@ export function createSocketConnection(socket: Socket): LocalConnection {
   });
   // A reset is how a peer usually leaves, and `onClose` reports it.
   socket.on("error", close);
+  // On Android a write between "end" and "close" throws in native code.
+  socket.on("end", close);
   socket.on("close", close);
 
   return {
