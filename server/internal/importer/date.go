@@ -24,6 +24,7 @@ var (
 
 	dateTokenPattern    = regexp.MustCompile(`\d+|\pL+`)
 	numericDatePattern  = regexp.MustCompile(`(?:^|[^\d/.-])(\d{1,2})[/-](\d{1,2})[/-]\d{2,4}`)
+	dottedDatePattern   = regexp.MustCompile(`\d\. ?\d`)
 	dateSerialPattern   = regexp.MustCompile(`^\d{5}(?:\.\d+)?$`)
 	midnightTimePattern = regexp.MustCompile(`[ t](?:0?0:00(?::00(?:\.0+)?)?z?|12:00(?::00)? ?am)$`)
 	ignoredDateWords    = []string{"st", "nd", "rd", "th", "of", "the"}
@@ -40,7 +41,7 @@ type dateParts struct {
 func detectDateOrder(values []string) dateOrder {
 	var hasDayFirst, hasMonthFirst bool
 	for _, value := range values {
-		if match := numericDatePattern.FindStringSubmatch(value); match != nil {
+		if match := numericDatePattern.FindStringSubmatch(truncateText(value, maxTimeTextLength)); match != nil {
 			hasDayFirst = hasDayFirst || parseDigits(match[1]) > 12
 			hasMonthFirst = hasMonthFirst || parseDigits(match[2]) > 12
 		}
@@ -58,7 +59,10 @@ func detectDateOrder(values []string) dateOrder {
 // parseDate returns midnight UTC. A weekday alone, or a date with no year, is
 // the one nearest to showDate.
 func parseDate(text string, showDate time.Time, order dateOrder) (time.Time, error) {
-	text = midnightTimePattern.ReplaceAllString(strings.ToLower(text), "")
+	if len(text) > maxTimeTextLength {
+		return time.Time{}, errNotDate
+	}
+	text = midnightTimePattern.ReplaceAllString(normalizeTimeText(text), "")
 	if dateSerialPattern.MatchString(text) {
 		return convertDateSerial(float64(parseDigits(text[:5])), false), nil
 	}
@@ -69,7 +73,7 @@ func parseDate(text string, showDate time.Time, order dateOrder) (time.Time, err
 	if len(parts.numbers) == 0 && parts.month == 0 && parts.weekday != nil {
 		return showDate.AddDate(0, 0, (int(*parts.weekday-showDate.Weekday())+10)%7-3), nil
 	}
-	if strings.Contains(text, ".") && order == unknownOrder {
+	if dottedDatePattern.MatchString(text) && order == unknownOrder {
 		order = dayFirstOrder // No locale writes the month first with periods.
 	}
 
@@ -92,9 +96,6 @@ func parseDate(text string, showDate time.Time, order dateOrder) (time.Time, err
 }
 
 func splitDate(text string) (parts dateParts, isValid bool) {
-	if len(text) > maxTimeTextLength {
-		return parts, false
-	}
 	for _, token := range dateTokenPattern.FindAllString(text, -1) {
 		if token[0] >= '0' && token[0] <= '9' {
 			parts.numbers = append(parts.numbers, token)

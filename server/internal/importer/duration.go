@@ -23,7 +23,10 @@ var (
 // parseDuration returns seconds. A bare number is in headingUnit, or in minutes
 // when that is empty. A bare "1.30" is refused: it could be 90 or 78 minutes.
 func parseDuration(text, headingUnit string) (int, error) {
-	text = strings.ToLower(text)
+	if len(text) > maxTimeTextLength {
+		return 0, errNotDuration
+	}
+	text = normalizeTimeText(text)
 	if numberPattern.MatchString(text) {
 		if value, isValid := parseDayFraction(text); isValid && headingUnit == "" && len(text) > len("0.00") {
 			return value.clockSeconds, nil

@@ -3,11 +3,14 @@ package importer_test
 import (
 	"archive/zip"
 	"bytes"
+	"fmt"
+	"slices"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"github.com/xuri/excelize/v2"
 	"golang.org/x/text/encoding/unicode"
 
 	"setcall/server/internal/apierror"
@@ -111,6 +114,18 @@ func buildZipOfSpaces(t *testing.T, byteCount int) string {
 	return buffer.String()
 }
 
+// buildRepeatedTextWorkbook stores one long shared string, and shows it in every cell.
+func buildRepeatedTextWorkbook(t *testing.T, rowCount, columnCount int) string {
+	file := excelize.NewFile()
+	cells := slices.Repeat([]string{strings.Repeat("a", 32_000)}, columnCount)
+	for rowIndex := range rowCount {
+		require.NoError(t, file.SetSheetRow("Sheet1", fmt.Sprint("A", rowIndex+1), &cells))
+	}
+	buffer, err := file.WriteToBuffer()
+	require.NoError(t, err)
+	return buffer.String()
+}
+
 func TestAnUnusableFileIsRefusedWithItsCause(t *testing.T) {
 	for name, testCase := range map[string]struct {
 		file            string
@@ -123,13 +138,15 @@ func TestAnUnusableFileIsRefusedWithItsCause(t *testing.T) {
 			"Lineup\nWho;Stage;Start\nA;Main;19:00", apierror.InvalidInput,
 			`There is no artist column. Headings found on line 2: "Who", "Stage", "Start". Accepted for the artist: artist, `,
 		},
-		"tables side by side": {"Time,Act,Time,Act\n19:00,A,19:00,B", apierror.InvalidInput, `heading "Time" twice`},
-		"binary":              {"\xd0\xcf\x11\xe0\x00\x00\x00\x00", apierror.InvalidInput, "not a readable CSV"},
-		"truncated workbook":  {buildLargeWorkbook(t, 1)[:500], apierror.InvalidInput, "not a readable CSV"},
-		"too many bytes":      {strings.Repeat("a", importer.MaxFileBytes+1), apierror.TooLarge, "5 MiB"},
-		"too many rows":       {buildLargeCSV(10_001), apierror.TooLarge, "10,000 rows"},
-		"too many cells":      {strings.Repeat(",", 1_000_001), apierror.TooLarge, "1,000,000 cells"},
-		"expanding workbook":  {buildZipOfSpaces(t, 17<<20), apierror.TooLarge, "16 MiB"},
+		"tables side by side":       {"Time,Act,Time,Act\n19:00,A,19:00,B", apierror.InvalidInput, `heading "Time" twice`},
+		"binary":                    {"\xd0\xcf\x11\xe0\x00\x00\x00\x00", apierror.InvalidInput, "not a readable CSV"},
+		"truncated workbook":        {buildLargeWorkbook(t, 1)[:500], apierror.InvalidInput, "not a readable CSV"},
+		"too many bytes":            {strings.Repeat("a", importer.MaxFileBytes+1), apierror.TooLarge, "5 MiB"},
+		"too many rows":             {buildLargeCSV(10_001), apierror.TooLarge, "10,000 rows"},
+		"too many cells":            {strings.Repeat(",", 1_000_001), apierror.TooLarge, "1,000,000 cells"},
+		"text repeated in a row":    {buildRepeatedTextWorkbook(t, 1, 530), apierror.TooLarge, "16 MiB"},
+		"text repeated in a column": {buildRepeatedTextWorkbook(t, 530, 1), apierror.TooLarge, "16 MiB"},
+		"expanding workbook":        {buildZipOfSpaces(t, 17<<20), apierror.TooLarge, "16 MiB"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			_, _, err := importer.Preview([]byte(testCase.file), createSnapshot("Main"), nil)

@@ -1,9 +1,11 @@
 package importer
 
 import (
+	"cmp"
 	"fmt"
 	"strings"
 	"time"
+	"unicode"
 	"unicode/utf8"
 
 	"setcall/server/internal/api"
@@ -54,10 +56,13 @@ func parseRows(source table, day showDay) []*row {
 			continue
 		}
 		// An empty day continues the one above, as under a merged cell.
-		if text := source.header.getCell(record, dayColumn); text != "" {
-			dayText = text
+		// A row with no start may be a note, which belongs to no day.
+		rowDayText := truncateText(source.header.getCell(record, dayColumn), maxTimeTextLength)
+		dayText = cmp.Or(rowDayText, dayText)
+		if source.header.getCell(record, startColumn) != "" {
+			rowDayText = dayText
 		}
-		rows = append(rows, parseRow(record, source.header, dayText, parser))
+		rows = append(rows, parseRow(record, source.header, rowDayText, parser))
 	}
 	return rows
 }
@@ -83,7 +88,7 @@ func parseRow(source record, header header, dayText string, parser timeParser) *
 	}
 	result.parseTimes(source, header, parser)
 
-	hasOwnDate := result.start != nil && !(result.start.date.IsZero() && result.start.instant.IsZero())
+	hasOwnDate := result.start != nil && (!result.start.date.IsZero() || !result.start.instant.IsZero())
 	if dayText != "" && !hasOwnDate {
 		date, err := parseDate(dayText, parser.showDate, parser.dateOrder)
 		if err != nil {
@@ -104,8 +109,10 @@ func (r *row) parseName(column column, cell string) string {
 	switch {
 	case cell == "":
 		r.addError("the %s is missing", column)
-	case strings.ContainsAny(cell, "\x00\ufffd") || !utf8.ValidString(cell):
+	case strings.ContainsRune(cell, utf8.RuneError):
 		r.addError("the %s %s is not valid Unicode text. Save the file as CSV UTF-8 or .xlsx", column, quoteValue(cell))
+	case strings.ContainsFunc(cell, unicode.IsControl):
+		r.addError("the %s %s contains a control character", column, quoteValue(cell))
 	case err != nil:
 		r.addError("the %s is longer than the limit of %d characters", column, show.MaxShortTextLength)
 	default:

@@ -24,7 +24,7 @@ var expectedRanges = map[string]string{
 }
 
 var expectedMinutes = map[string]string{
-	"45": "45", "45.0": "45", "45 min": "45", "45m": "45", "45'": "45", "1:15": "75", "01:15:30": "75.5", "1h15": "75",
+	"45": "45", "４５": "45", "45.0": "45", "45 min": "45", "45m": "45", "45'": "45", "1:15": "75", "01:15:30": "75.5", "1h15": "75",
 	"1 hr 15 mins": "75", "1,5h": "90", "2 hours": "120", "PT1H15M": "75", "0.03125": "45", "600": "600",
 }
 
@@ -79,9 +79,10 @@ func TestAnInvalidRowNamesItsLineAndCause(t *testing.T) {
 		"A,19:00,,1.30":                      `the duration "1.30" is not a length`,
 		"A,19:00,20:00,,07/08/2027":          `the day "07/08/2027" is an ambiguous date: 7 August or 8 July`,
 		"A,07/08/2027 19:00,20:00":           `the start "07/08/2027 19:00" is an ambiguous date`,
+		"A,19:00,20:00,,the 07/08.":          `the day "the 07/08." is an ambiguous date`,
 		"A,19:00,20:00,,Day 1":               `the day "Day 1" is not a date or a weekday`,
 		"Bj\xf6rn,19:00,20:00":               "the artist \"Bj\ufffdrn\" is not valid Unicode text",
-		"A\x00,19:00,20:00":                  `the artist "A\x00" is not valid Unicode text`,
+		"A\x00,19:00,20:00":                  `the artist "A\x00" contains a control character`,
 		fmt.Sprintf("%0121d,19:00,20:00", 0): "the artist is longer than the limit of 120 characters",
 	} {
 		t.Run(expectedError, func(t *testing.T) {
@@ -135,6 +136,12 @@ func TestOnlyTheShowDayIsTaken(t *testing.T) {
 			assert.Equal(t, 3, preview.OtherDayRowCount)
 		})
 	}
+}
+
+func TestANoteBelowAnotherDayIsListed(t *testing.T) {
+	preview := previewText(t, createSnapshot("Main"), "Act,Start,Day\nA,19:00,Sunday\nTimes may change")
+
+	assert.Equal(t, []string{"Line 3: the start is missing."}, formatRows(preview))
 }
 
 func TestADurationIsElapsedTimeAcrossAClockChange(t *testing.T) {

@@ -1,7 +1,6 @@
 package importer
 
 import (
-	"archive/zip"
 	"bytes"
 	"cmp"
 	"errors"
@@ -24,12 +23,11 @@ const (
 	maxDateSerial = 100_000
 )
 
-var errWorkbookTooLarge = apierror.TooLarge.WithMessage("The workbook expands to more than the limit of %d MiB.", maxExpandedBytes>>20)
-
 type workbookReader struct {
 	file       *excelize.File
 	isDate1904 bool
 	cellCount  int
+	textBytes  int
 }
 
 func readWorkbook(data []byte, day showDay) (result table, err error) {
@@ -62,22 +60,6 @@ func readWorkbook(data []byte, day showDay) (result table, err error) {
 	result, err = buildTable(records)
 	result.notices = notices
 	return result, err
-}
-
-// checkExpandedSize trusts the declared sizes, which archive/zip enforces on read.
-func checkExpandedSize(data []byte) error {
-	archive, err := zip.NewReader(bytes.NewReader(data), int64(len(data)))
-	if err != nil {
-		return errFileFormat
-	}
-	remainingBytes := uint64(maxExpandedBytes)
-	for _, entry := range archive.File {
-		if entry.UncompressedSize64 > remainingBytes {
-			return errWorkbookTooLarge
-		}
-		remainingBytes -= entry.UncompressedSize64
-	}
-	return nil
 }
 
 // chooseSheet prefers, among the visible sheets with a valid header, one named
@@ -145,6 +127,10 @@ func (r *workbookReader) readRecords(sheetName string, maxCount int) (records []
 		}
 		for index := range min(len(cells), len(storedCells)) {
 			cells[index] = r.formatCell(storedCells[index], cells[index])
+			r.textBytes += len(cells[index])
+		}
+		if r.textBytes > maxExpandedBytes {
+			return nil, errWorkbookTooLarge
 		}
 		records = appendRecord(records, lineNumber, cells)
 	}
