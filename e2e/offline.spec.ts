@@ -3,9 +3,13 @@ import type { Page } from "@playwright/test";
 import { getButton, tapTwice } from "./support/controlSteps";
 import { expect, test } from "./support/fixtures";
 
-const getQueueBanner = (page: Page) => page.getByRole("button", { name: /No internet|attention/ });
+const getQueueBanner = (page: Page) =>
+  page.getByRole("button", { name: /No internet|attention/ });
 
-test("Wi-Fi with no internet behind it counts as offline, and the action is delivered later", async ({ api, openOperator }) => {
+test("Wi-Fi with no internet behind it counts as offline, and the action is delivered later", async ({
+  api,
+  openOperator,
+}) => {
   const { showId, stageId } = await api.createShow();
   const set = await api.createSet(stageId);
   const operator = await openOperator({ showId });
@@ -13,14 +17,19 @@ test("Wi-Fi with no internet behind it counts as offline, and the action is deli
 
   operator.uplink.dropPackets();
   await tapTwice(operator.page, "Start");
-  await expect(getQueueBanner(operator.page)).toContainText("1 queued", { timeout: 15_000 });
+  await expect(getQueueBanner(operator.page)).toContainText("1 queued", {
+    timeout: 15_000,
+  });
   operator.uplink.restore();
 
   await expect(getQueueBanner(operator.page)).toBeHidden({ timeout: 15_000 });
   expect((await api.getSet(set)).state).toBe("running");
 });
 
-test("killed and reopened with no network, the app opens its show and lists its queue", async ({ api, openOperator }) => {
+test("killed and reopened with no network, the app opens its show and lists its queue", async ({
+  api,
+  openOperator,
+}) => {
   const { showId, stageId } = await api.createShow();
   await api.createSet(stageId, { artist: "Velvet Arcade" });
   const operator = await openOperator({ showId });
@@ -36,7 +45,10 @@ test("killed and reopened with no network, the app opens its show and lists its 
   await expect(operator.page.getByText("Start Velvet Arcade")).toBeVisible();
 });
 
-test("a set started offline survives another operator's edit through Apply again", async ({ api, openOperator }) => {
+test("a set started offline survives another operator's edit through Apply again", async ({
+  api,
+  openOperator,
+}) => {
   const { showId, stageId } = await api.createShow();
   const set = await api.createSet(stageId);
   const operator = await openOperator({ showId });
@@ -51,5 +63,7 @@ test("a set started offline survives another operator's edit through Apply again
   await tapTwice(operator.page, "Apply again");
 
   await expect.poll(async () => (await api.getSet(set)).state).toBe("running");
-  expect(Date.parse((await api.getSet(set)).startedAt!)).toBeLessThan(restoredAtMs);
+  expect(Date.parse((await api.getSet(set)).startedAt!)).toBeLessThan(
+    restoredAtMs,
+  );
 });

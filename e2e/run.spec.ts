@@ -3,9 +3,13 @@ import type { Page } from "@playwright/test";
 import { getButton, getField, tapTwice } from "./support/controlSteps";
 import { expect, test } from "./support/fixtures";
 
-const getCard = (page: Page, stageName = "Main Stage") => page.getByRole("region", { name: stageName });
+const getCard = (page: Page, stageName = "Main Stage") =>
+  page.getByRole("region", { name: stageName });
 
-test("acceptance 2: one tap on Start disarms after 4 seconds and leaves the set pending", async ({ api, openOperator }) => {
+test("acceptance 2: one tap on Start disarms after 4 seconds and leaves the set pending", async ({
+  api,
+  openOperator,
+}) => {
   const { showId, stageId } = await api.createShow();
   const set = await api.createSet(stageId);
   const { page } = await openOperator({ showId, hasFakeClock: true });
@@ -19,7 +23,11 @@ test("acceptance 2: one tap on Start disarms after 4 seconds and leaves the set 
   expect((await api.getSet(set)).state).toBe("pending");
 });
 
-test("acceptance 3: two taps on Start run the set, and the monitor counts within 1 second", async ({ api, openOperator, openScreen }) => {
+test("acceptance 3: two taps on Start run the set, and the monitor counts within 1 second", async ({
+  api,
+  openOperator,
+  openScreen,
+}) => {
   const { showId, stageId } = await api.createShow();
   await api.createSet(stageId, { durationSeconds: 1800 });
   const monitor = await openScreen({ stageId });
@@ -28,12 +36,18 @@ test("acceptance 3: two taps on Start run the set, and the monitor counts within
 
   await tapTwice(page, "Start");
 
-  await expect(monitor.page.getByRole("timer")).toHaveText(/^(30:00|29:5\d)$/, { timeout: 1000 });
+  await expect(monitor.page.getByRole("timer")).toHaveText(/^(30:00|29:5\d)$/, {
+    timeout: 1000,
+  });
   await expect(getCard(page)).toContainText("Running");
   await expect(monitor.page.getByRole("timer")).toHaveText(/^29:\d\d$/);
 });
 
-test("acceptance 4: Extend +5 with 2:00 left shows about 7:00 on the phone and the monitor", async ({ api, openOperator, openScreen }) => {
+test("acceptance 4: Extend +5 with 2:00 left shows about 7:00 on the phone and the monitor", async ({
+  api,
+  openOperator,
+  openScreen,
+}) => {
   const { showId, stageId } = await api.createShow();
   const set = await api.createSet(stageId, { durationSeconds: 1800 });
   const monitor = await openScreen({ stageId });
@@ -56,10 +70,16 @@ test("a custom extension reaches the server", async ({ api, openOperator }) => {
   await getField(page, "Extend by").fill("12");
   await tapTwice(page, "Extend");
 
-  await expect.poll(async () => (await api.getSet(set)).extendedSeconds).toBe(720);
+  await expect
+    .poll(async () => (await api.getSet(set)).extendedSeconds)
+    .toBe(720);
 });
 
-test("Undo after a Changeover puts the previous act back on the monitor", async ({ api, openOperator, openScreen }) => {
+test("Undo after a Changeover puts the previous act back on the monitor", async ({
+  api,
+  openOperator,
+  openScreen,
+}) => {
   const { showId, stageId } = await api.createShow();
   await api.startSet(await api.createSet(stageId, { artist: "Velvet Arcade" }));
   await api.createSet(stageId, { artist: "Saint Cassette" });
@@ -73,10 +93,19 @@ test("Undo after a Changeover puts the previous act back on the monitor", async 
   await expect(monitor.page.getByText("Velvet Arcade")).toBeVisible();
 });
 
-test("a link to a stage scrolls its card into view", async ({ api, openOperator }) => {
-  const stageNames = Array.from({ length: 12 }, (_, index) => `Tent ${String.fromCharCode(65 + index)}`);
+test("a link to a stage scrolls its card into view", async ({
+  api,
+  openOperator,
+}) => {
+  const stageNames = Array.from(
+    { length: 12 },
+    (_, index) => `Tent ${String.fromCharCode(65 + index)}`,
+  );
   const { showId, stageIds } = await api.createShow({ stageNames });
-  const { page } = await openOperator({ showId, url: `setcall://run/${stageIds[9]}` });
+  const { page } = await openOperator({
+    showId,
+    url: `setcall://run/${stageIds[9]}`,
+  });
 
   await expect(getCard(page, "Tent J")).toBeInViewport();
 });

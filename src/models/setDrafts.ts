@@ -6,6 +6,19 @@ type SetDraft = Extract<ActionDraft, { name: "set.command" }>;
 export type SetCommandFields = Partial<SetDraft["payload"]>;
 
 /** Drafts `command` against the version of `set` that the operator sees. */
-export function createSetDraft(set: StageSet, command: SetCommand["command"], fields: SetCommandFields = {}): SetDraft {
-  return { name: "set.command", payload: { stageId: set.stageId, setId: set.id, version: set.version, command, ...fields } };
+export function createSetDraft(
+  set: StageSet,
+  command: SetCommand["command"],
+  fields: SetCommandFields = {},
+): SetDraft {
+  return {
+    name: "set.command",
+    payload: {
+      stageId: set.stageId,
+      setId: set.id,
+      version: set.version,
+      command,
+      ...fields,
+    },
+  };
 }

@@ -8,6 +8,8 @@ import { View } from "react-native";
 
 import { ErrorBoundary } from "../components/ErrorBoundary";
 import { openShowIdAtom } from "../core/state/show";
+import { useHeldEmergencyPrompt } from "../features/actionQueue/hooks/useHeldEmergencyPrompt";
+import { RunScreen } from "../features/run/screens/RunScreen";
 import { RunningOrderScreen } from "../features/runningOrder/screens/RunningOrderScreen";
 import { ShowsScreen } from "../features/shows/screens/ShowsScreen";
 import { useDroppedNoticeToasts } from "../hooks/useDroppedNoticeToasts";
@@ -28,6 +30,7 @@ function renderErrorBoundary({ children }: { children: ReactNode }) {
 export function MemberTabs() {
   const hasOpenShow = useAtomValue(openShowIdAtom) !== null;
   useDroppedNoticeToasts();
+  useHeldEmergencyPrompt();
   return (
     <Tab.Navigator
       initialRouteName={hasOpenShow ? "Run" : "Shows"}
@@ -36,7 +39,7 @@ export function MemberTabs() {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Shows" component={ShowsScreen} />
-      <Tab.Screen name="Run" component={View} />
+      <Tab.Screen name="Run" component={RunScreen} />
       <Tab.Screen name="Order" component={RunningOrderScreen} />
       <Tab.Screen name="Screens" component={View} />
       <Tab.Screen name="Emergency" component={View} />

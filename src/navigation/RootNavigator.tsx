@@ -8,6 +8,7 @@ import { View } from "react-native";
 
 import { useAppTheme } from "../app/theme";
 import { sessionAtom } from "../core/state/session";
+import { ActionQueueScreen } from "../features/actionQueue/screens/ActionQueueScreen";
 import { SignInCodeScreen } from "../features/auth/screens/SignInCodeScreen";
 import { SignInScreen } from "../features/auth/screens/SignInScreen";
 import { WelcomeScreen } from "../features/auth/screens/WelcomeScreen";
@@ -19,6 +20,8 @@ import { FreeTimerScreen } from "../features/freeTimer/screens/FreeTimerScreen";
 import { ImportOrderScreen } from "../features/importer/screens/ImportOrderScreen";
 import { ActivityScreen } from "../features/report/screens/ActivityScreen";
 import { ReportScreen } from "../features/report/screens/ReportScreen";
+import { AdjustTimeScreen } from "../features/run/screens/AdjustTimeScreen";
+import { HoldShowScreen } from "../features/run/screens/HoldShowScreen";
 import { OrderMenuScreen } from "../features/runningOrder/screens/OrderMenuScreen";
 import { SetFormScreen } from "../features/runningOrder/screens/SetFormScreen";
 import { ShiftTimesScreen } from "../features/runningOrder/screens/ShiftTimesScreen";
@@ -89,7 +92,7 @@ export function RootNavigator({ sessionKind }: Props) {
       {sessionKind === "member" && (
         <Stack.Group>
           <Stack.Screen name="MemberTabs" component={MemberTabs} />
-          <Stack.Screen name="ActionQueue" component={View} />
+          <Stack.Screen name="ActionQueue" component={ActionQueueScreen} />
           <Stack.Screen
             name="CueSheet"
             component={CueSheetScreen}
@@ -104,6 +107,8 @@ export function RootNavigator({ sessionKind }: Props) {
           <Stack.Screen name="NewShow" component={NewShowScreen} />
           <Stack.Screen name="EditShow" component={EditShowScreen} />
           <Stack.Group screenOptions={SHEET_OPTIONS}>
+            <Stack.Screen name="AdjustTime" component={AdjustTimeScreen} />
+            <Stack.Screen name="HoldShow" component={HoldShowScreen} />
             <Stack.Screen name="ShowMenu" component={ShowMenuScreen} />
             <Stack.Screen
               name="DuplicateShow"

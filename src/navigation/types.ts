@@ -29,6 +29,8 @@ type SignedOutParamList = {
 type MemberParamList = {
   MemberTabs: NavigatorScreenParams<MemberTabParamList> | undefined;
   ActionQueue: undefined;
+  AdjustTime: { stageId: string; setId: string };
+  HoldShow: undefined;
   CueSheet: { stageId: string };
   HelpInbox: undefined;
   Settings: undefined;

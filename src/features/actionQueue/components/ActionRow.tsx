@@ -23,6 +23,17 @@ interface Props {
 export function ActionRow({ action }: Props) {
   const { t } = useTranslation(["sync", "cues"]);
   const formatTime = useTimeFormatter();
-  const description = [action.subject.stageName, formatTime(action.payload.issuedAt)].filter(Boolean).join(" · ");
-  return <ListRow icon={ACTION_ICONS[action.name]} title={describeAction(t, action)} description={description} />;
+  const description = [
+    action.subject.stageName,
+    formatTime(action.payload.issuedAt),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+  return (
+    <ListRow
+      icon={ACTION_ICONS[action.name]}
+      title={describeAction(t, action)}
+      description={description}
+    />
+  );
 }

@@ -20,10 +20,16 @@ export function DecisionCard({ title, message, actions, children }: Props) {
   return (
     <Card role="region" aria-label={title} style={styles.card}>
       <View>
-        <AppText variant="titleMedium" tone="warning">{title}</AppText>
+        <AppText variant="titleMedium" tone="warning">
+          {title}
+        </AppText>
         <AppText tone="muted">{message}</AppText>
       </View>
-      <View>{actions.map((action) => <ActionRow key={action.payload.actionId} action={action} />)}</View>
+      <View>
+        {actions.map((action) => (
+          <ActionRow key={action.payload.actionId} action={action} />
+        ))}
+      </View>
       <View style={layoutStyles.row}>{children}</View>
     </Card>
   );

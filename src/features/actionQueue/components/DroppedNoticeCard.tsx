@@ -20,24 +20,36 @@ export function DroppedNoticeCard({ notice }: Props) {
   const showToast = useToast();
   const showId = useAtomValue(showAtom)?.id;
   const count = notice.actions.length;
-  const isForOpenShow = notice.actions.every(({ subject }) => subject.showId === showId);
+  const isForOpenShow = notice.actions.every(
+    ({ subject }) => subject.showId === showId,
+  );
 
   async function applyAgain() {
     const error = await sync.applyDroppedAgain(notice.id);
-    showToast({ message: error ? t(`common:actionError.${error}`) : t("dropped.applied") });
+    showToast({
+      message: error ? t(`common:actionError.${error}`) : t("dropped.applied"),
+    });
   }
 
   function dismiss() {
-    sync.dismissNotice(notice.id).catch(() => showToast({ message: t("common:actionError.unavailable") }));
+    sync
+      .dismissNotice(notice.id)
+      .catch(() => showToast({ message: t("common:actionError.unavailable") }));
   }
 
   return (
     <DecisionCard
       title={t(`common:actionError.${notice.error}`)}
-      message={t(isForOpenShow ? "dropped.message" : "dropped.otherShow", { count })}
+      message={t(isForOpenShow ? "dropped.message" : "dropped.otherShow", {
+        count,
+      })}
       actions={notice.actions}
     >
-      <Button label={t("dropped.dismiss")} onPress={dismiss} style={layoutStyles.fill} />
+      <Button
+        label={t("dropped.dismiss")}
+        onPress={dismiss}
+        style={layoutStyles.fill}
+      />
       <TwoTapButton
         variant="primary"
         label={t("dropped.applyAgain")}

@@ -17,14 +17,29 @@ export function HeldEmergencyCard({ action }: Props) {
   const sendAction = useSendAction();
   const { actionId, showId, emergencyId } = action.payload;
   return (
-    <DecisionCard title={t("held.title")} message={t("held.message")} actions={[action]}>
+    <DecisionCard
+      title={t("held.title")}
+      message={t("held.message")}
+      actions={[action]}
+    >
       <TwoTapButton
         label={t("held.clear")}
         effect={t("held.clearEffect")}
-        onConfirm={() => sendAction({ name: "emergency.clear", payload: { showId, emergencyId } })}
+        onConfirm={() =>
+          sendAction({
+            name: "emergency.clear",
+            payload: { showId, emergencyId },
+          })
+        }
         style={layoutStyles.fill}
       />
-      <TwoTapButton variant="emergency" label={t("held.send")} effect={t("held.sendEffect")} onConfirm={() => sync.releaseHeldAction(actionId)} style={layoutStyles.fill} />
+      <TwoTapButton
+        variant="emergency"
+        label={t("held.send")}
+        effect={t("held.sendEffect")}
+        onConfirm={() => sync.releaseHeldAction(actionId)}
+        style={layoutStyles.fill}
+      />
     </DecisionCard>
   );
 }

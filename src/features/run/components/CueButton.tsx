@@ -12,5 +12,13 @@ interface Props {
 export function CueButton({ stageId, style }: Props) {
   const { t } = useTranslation("run");
   const navigation = useNavigation();
-  return <Button variant="tonal" icon="message-text-outline" label={t("control.cue")} onPress={() => navigation.navigate("CueSheet", { stageId })} style={style} />;
+  return (
+    <Button
+      variant="tonal"
+      icon="message-text-outline"
+      label={t("control.cue")}
+      onPress={() => navigation.navigate("CueSheet", { stageId })}
+      style={style}
+    />
+  );
 }

@@ -34,19 +34,41 @@ export function CurrentSet({ show, stage, set, controlLayout }: Props) {
   return (
     <>
       <View>
-        <AppText variant="titleLarge" numberOfLines={1}>{set.artist}</AppText>
-        <CountdownText countdown={countdown} fontSize={COUNTDOWN_FONT_SIZE} tone={tone} />
+        <AppText variant="titleLarge" numberOfLines={1}>
+          {set.artist}
+        </AppText>
+        <CountdownText
+          countdown={countdown}
+          fontSize={COUNTDOWN_FONT_SIZE}
+          tone={tone}
+        />
         <View style={styles.group}>
           <CountdownProgress countdown={countdown} tone={tone} />
-          {isLive(set) ? <LiveTiming stage={stage} set={set} /> : <PendingTiming stage={stage} set={set} />}
+          {isLive(set) ? (
+            <LiveTiming stage={stage} set={set} />
+          ) : (
+            <PendingTiming stage={stage} set={set} />
+          )}
         </View>
       </View>
       <View style={styles.group}>
         {isLive(set) ? (
-          <LiveControls show={show} stage={stage} set={set} layout={controlLayout} />
+          <LiveControls
+            show={show}
+            stage={stage}
+            set={set}
+            layout={controlLayout}
+          />
         ) : (
           <>
-            <SetCommandButton set={set} command="start" variant="primary" icon="play" label={t("control.start")} effect={t("effect.start")} />
+            <SetCommandButton
+              set={set}
+              command="start"
+              variant="primary"
+              icon="play"
+              label={t("control.start")}
+              effect={t("effect.start")}
+            />
             <CueButton stageId={stage.id} />
           </>
         )}

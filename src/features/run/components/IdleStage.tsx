@@ -24,10 +24,15 @@ export function IdleStage({ stage }: Props) {
   return (
     <>
       <View>
-        <AppText variant="titleLarge">{t(isEmpty ? "empty.title" : "finished.title")}</AppText>
+        <AppText variant="titleLarge">
+          {t(isEmpty ? "empty.title" : "finished.title")}
+        </AppText>
         <AppText tone="muted">
           {lastSet
-            ? t("finished.message", { artist: lastSet.artist, time: formatTime(getEndedAtMs(lastSet)) })
+            ? t("finished.message", {
+                artist: lastSet.artist,
+                time: formatTime(getEndedAtMs(lastSet)),
+              })
             : t(isEmpty ? "empty.message" : "finished.allSkipped")}
         </AppText>
       </View>

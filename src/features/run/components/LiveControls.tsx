@@ -41,7 +41,14 @@ export function LiveControls({ show, stage, set, layout }: Props) {
           effect={t(`effect.${pauseCommand}`)}
           style={styles.narrow}
         />
-        <SetCommandButton set={set} command="end" icon={getIcon("stop")} label={t("control.end")} effect={t("effect.end")} style={styles.narrow} />
+        <SetCommandButton
+          set={set}
+          command="end"
+          icon={getIcon("stop")}
+          label={t("control.end")}
+          effect={t("effect.end")}
+          style={styles.narrow}
+        />
         <SetCommandButton
           set={set}
           command="changeover"
@@ -68,7 +75,12 @@ export function LiveControls({ show, stage, set, layout }: Props) {
         <Button
           label="+…"
           accessibilityLabel={t("control.adjust")}
-          onPress={() => navigation.navigate("AdjustTime", { stageId: stage.id, setId: set.id })}
+          onPress={() =>
+            navigation.navigate("AdjustTime", {
+              stageId: stage.id,
+              setId: set.id,
+            })
+          }
           style={styles.narrow}
         />
         <CueButton stageId={stage.id} style={wideStyle} />

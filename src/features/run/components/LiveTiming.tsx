@@ -19,17 +19,29 @@ export function LiveTiming({ stage, set }: Props) {
   const { endsAtMs } = getSetCountdown(set);
   const endText = useClockValue(
     (nowMs) => {
-      if (endsAtMs === null) return t("timing.endsIfResumed", { time: formatTime(getExpectedEndMs(set, nowMs)) });
-      return t(getSetState(set, nowMs) === "overrun" ? "timing.wasDue" : "timing.ends", { time: formatTime(endsAtMs) });
+      if (endsAtMs === null)
+        return t("timing.endsIfResumed", {
+          time: formatTime(getExpectedEndMs(set, nowMs)),
+        });
+      return t(
+        getSetState(set, nowMs) === "overrun" ? "timing.wasDue" : "timing.ends",
+        { time: formatTime(endsAtMs) },
+      );
     },
     { phaseMs: endsAtMs },
   );
-  const minutesBehind = useClockValue((nowMs) => getMinutesBehind(stage, nowMs));
+  const minutesBehind = useClockValue((nowMs) =>
+    getMinutesBehind(stage, nowMs),
+  );
   return (
     <TimingLine>
-      <AppText tone="muted" numberOfLines={1}>{endText}</AppText>
+      <AppText tone="muted" numberOfLines={1}>
+        {endText}
+      </AppText>
       <AppText tone={minutesBehind > 0 ? "warning" : "muted"}>
-        {minutesBehind > 0 ? t("timing.behind", { minutes: minutesBehind }) : t("timing.onTime")}
+        {minutesBehind > 0
+          ? t("timing.behind", { minutes: minutesBehind })
+          : t("timing.onTime")}
       </AppText>
     </TimingLine>
   );

@@ -17,7 +17,9 @@ import { useStableWhileArmed } from "../../../hooks/useStableWhileArmed";
 const shouldAskAtom = atom(
   (get) =>
     get(isLocalFallbackEnabledAtom) &&
-    Object.values(get(localLinkPermissionsAtom) ?? {}).includes("undetermined") &&
+    Object.values(get(localLinkPermissionsAtom) ?? {}).includes(
+      "undetermined",
+    ) &&
     get(knownScreensAtom).some(({ showId }) => showId === get(openShowIdAtom)),
 );
 
@@ -35,10 +37,17 @@ export function LocalLinkPrompt() {
         variant="tonal"
         icon="wifi"
         label={t("localLinkPrompt.action")}
-        onPress={() => runInBackground("Requesting the local link permissions", localLink.requestPermissions())}
+        onPress={() =>
+          runInBackground(
+            "Requesting the local link permissions",
+            localLink.requestPermissions(),
+          )
+        }
       />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.sm, marginBottom: spacing.md } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, marginBottom: spacing.md },
+});

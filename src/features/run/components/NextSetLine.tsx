@@ -18,16 +18,22 @@ interface Props {
 export function NextSetLine({ stage, currentSet }: Props) {
   const { t } = useTranslation(["run", "common"]);
   const formatTime = useTimeFormatter();
-  const nextSet = stage.sets.find((set) => isPending(set) && set !== currentSet);
+  const nextSet = stage.sets.find(
+    (set) => isPending(set) && set !== currentSet,
+  );
   const startText = useClockValue((nowMs) => {
-    const slot = getExpectedSlots(stage, nowMs).find(({ set }) => set === nextSet);
+    const slot = getExpectedSlots(stage, nowMs).find(
+      ({ set }) => set === nextSet,
+    );
     return slot && formatTime(slot.startMs);
   });
   if (!nextSet) return <AppText tone="muted">{t("lastSet")}</AppText>;
   return (
     <View accessible style={layoutStyles.row}>
       <AppText tone="muted">{t("next")}</AppText>
-      <AppText variant="titleSmall" numberOfLines={1} style={styles.artist}>{nextSet.artist}</AppText>
+      <AppText variant="titleSmall" numberOfLines={1} style={styles.artist}>
+        {nextSet.artist}
+      </AppText>
       <AppText tone="muted">{`${startText} · ${t("common:minutes", { count: Math.round(nextSet.durationSeconds / 60) })}`}</AppText>
     </View>
   );

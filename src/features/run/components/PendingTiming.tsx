@@ -22,28 +22,42 @@ interface Props {
 function DueInText({ stage }: Pick<Props, "stage">) {
   const { t } = useTranslation("run");
   const { clock } = useAppServices();
-  const getStartMs = (nowMs: number) => getExpectedSlots(stage, nowMs)[0]?.startMs ?? nowMs;
+  const getStartMs = (nowMs: number) =>
+    getExpectedSlots(stage, nowMs)[0]?.startMs ?? nowMs;
   const text = useClockValue(
     (nowMs) => {
       const dueInMs = getStartMs(nowMs) - nowMs;
-      if (dueInMs >= DAY_MS) return t("timing.dueInDays", { count: Math.round(dueInMs / DAY_MS) });
-      return dueInMs > 0 ? t("timing.dueIn", { time: formatCountdown(Math.ceil(dueInMs / SECOND_MS)) }) : t("timing.dueNow");
+      if (dueInMs >= DAY_MS)
+        return t("timing.dueInDays", { count: Math.round(dueInMs / DAY_MS) });
+      return dueInMs > 0
+        ? t("timing.dueIn", {
+            time: formatCountdown(Math.ceil(dueInMs / SECOND_MS)),
+          })
+        : t("timing.dueNow");
     },
     { phaseMs: getStartMs(clock.getNowMs()) },
   );
-  return <AppText tone="muted" style={styles.digits}>{text}</AppText>;
+  return (
+    <AppText tone="muted" style={styles.digits}>
+      {text}
+    </AppText>
+  );
 }
 
 export function PendingTiming({ stage, set }: Props) {
   const { t } = useTranslation("run");
   const formatTime = useTimeFormatter();
-  const minutesBehind = useClockValue((nowMs) => getMinutesBehind(stage, nowMs));
+  const minutesBehind = useClockValue((nowMs) =>
+    getMinutesBehind(stage, nowMs),
+  );
   const isBehind = minutesBehind > 0 && minutesBehind <= MAX_MINUTES_BEHIND;
   return (
     <TimingLine>
       <AppText tone="muted" numberOfLines={1} style={styles.plan}>
         {t("timing.planned", { time: formatTime(set.plannedStart) })}
-        {isBehind && <AppText tone="warning">{` · ${t("timing.behind", { minutes: minutesBehind })}`}</AppText>}
+        {isBehind && (
+          <AppText tone="warning">{` · ${t("timing.behind", { minutes: minutesBehind })}`}</AppText>
+        )}
       </AppText>
       {minutesBehind <= MAX_MINUTES_BEHIND && <DueInText stage={stage} />}
     </TimingLine>

@@ -3,9 +3,15 @@ import type { ComponentProps } from "react";
 import { TwoTapButton } from "../../../components/TwoTapButton";
 import { useSendAction } from "../../../hooks/useSendAction";
 import type { SetCommand, StageSet } from "../../../models/protocol";
-import { createSetDraft, type SetCommandFields } from "../../../models/setDrafts";
+import {
+  createSetDraft,
+  type SetCommandFields,
+} from "../../../models/setDrafts";
 
-interface Props extends Omit<ComponentProps<typeof TwoTapButton>, "onConfirm" | "targetKey"> {
+interface Props extends Omit<
+  ComponentProps<typeof TwoTapButton>,
+  "onConfirm" | "targetKey"
+> {
   set: StageSet;
   command: SetCommand["command"];
   fields?: SetCommandFields;
@@ -13,7 +19,13 @@ interface Props extends Omit<ComponentProps<typeof TwoTapButton>, "onConfirm" | 
 }
 
 /** Sends one command for `set`. It disarms when the set or the command's fields change. */
-export function SetCommandButton({ set, command, fields, onSent, ...buttonProps }: Props) {
+export function SetCommandButton({
+  set,
+  command,
+  fields,
+  onSent,
+  ...buttonProps
+}: Props) {
   const sendAction = useSendAction();
   const draft = createSetDraft(set, command, fields);
 
@@ -21,5 +33,11 @@ export function SetCommandButton({ set, command, fields, onSent, ...buttonProps 
     if (await sendAction(draft)) onSent?.();
   }
 
-  return <TwoTapButton {...buttonProps} targetKey={JSON.stringify(draft)} onConfirm={sendCommand} />;
+  return (
+    <TwoTapButton
+      {...buttonProps}
+      targetKey={JSON.stringify(draft)}
+      onConfirm={sendCommand}
+    />
+  );
 }

@@ -26,7 +26,9 @@ export function ShortenControls({ set }: Props) {
   const { clock } = useAppServices();
   const formatTime = useTimeFormatter();
   const sendAction = useSendAction();
-  const canEndOnTime = useClockValue((nowMs) => getEndOnTimeFields(set, nowMs) !== null);
+  const canEndOnTime = useClockValue(
+    (nowMs) => getEndOnTimeFields(set, nowMs) !== null,
+  );
 
   // Worked out at the second tap, because a paused set falls further behind each second.
   function endOnTime() {
@@ -57,7 +59,9 @@ export function ShortenControls({ set }: Props) {
         <TwoTapButton
           icon="flag-checkered"
           label={t("adjust.endOnTime")}
-          effect={t("adjust.endOnTimeEffect", { time: formatTime(getPlannedEndMs(set)) })}
+          effect={t("adjust.endOnTimeEffect", {
+            time: formatTime(getPlannedEndMs(set)),
+          })}
           isDisabled={!canEndOnTime}
           targetKey={set.version}
           onConfirm={endOnTime}
@@ -68,4 +72,7 @@ export function ShortenControls({ set }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.sm }, wide: { flex: 2 } });
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  wide: { flex: 2 },
+});

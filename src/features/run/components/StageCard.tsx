@@ -23,25 +23,58 @@ interface Props {
   controlLayout: ControlLayout;
 }
 
-export const StageCard = memo(function StageCardContent({ show, stage, width, controlLayout }: Props) {
+export const StageCard = memo(function StageCardContent({
+  show,
+  stage,
+  width,
+  controlLayout,
+}: Props) {
   const { t } = useTranslation("run");
   const set = findLiveSet(stage.sets) ?? findNextSet(stage.sets);
   return (
-    <Card role="region" aria-label={stage.name} style={[styles.card, { width }]}>
+    <Card
+      role="region"
+      aria-label={stage.name}
+      style={[styles.card, { width }]}
+    >
       <View style={styles.header}>
-        <SectionLabel numberOfLines={1} style={layoutStyles.fill}>{stage.name}</SectionLabel>
+        <SectionLabel numberOfLines={1} style={layoutStyles.fill}>
+          {stage.name}
+        </SectionLabel>
         {set && <StageStateChip stage={stage} set={set} />}
-        {!set && stage.sets.length > 0 && <StateChip icon="check" tone="muted" label={t("state.finished")} />}
+        {!set && stage.sets.length > 0 && (
+          <StateChip icon="check" tone="muted" label={t("state.finished")} />
+        )}
         <StagePinButton stage={stage} />
       </View>
-      {set ? <CurrentSet show={show} stage={stage} set={set} controlLayout={controlLayout} /> : <IdleStage stage={stage} />}
+      {set ? (
+        <CurrentSet
+          show={show}
+          stage={stage}
+          set={set}
+          controlLayout={controlLayout}
+        />
+      ) : (
+        <IdleStage stage={stage} />
+      )}
       <StageNotices show={show} stage={stage} />
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { alignSelf: "flex-start", gap: spacing.md, marginBottom: CARD_GAP, paddingTop: spacing.xs },
+  card: {
+    alignSelf: "flex-start",
+    gap: spacing.md,
+    marginBottom: CARD_GAP,
+    paddingTop: spacing.xs,
+  },
   // The pin's touch target overhangs the card's padding.
-  header: { alignItems: "center", flexDirection: "row", gap: spacing.xxs, marginBottom: -spacing.base, marginEnd: -spacing.md },
+  header: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: spacing.xxs,
+    marginBottom: -spacing.base,
+    marginEnd: -spacing.md,
+  },
 });

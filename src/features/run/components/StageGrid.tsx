@@ -19,12 +19,20 @@ interface Props {
 }
 
 export function StageGrid({ show, stages, targetStageId, onTouch }: Props) {
-  const { columnCount, cardWidth, gridWidth, controlLayout } = useGridLayout(stages.length);
+  const { columnCount, cardWidth, gridWidth, controlLayout } = useGridLayout(
+    stages.length,
+  );
   const listRef = useRef<FlatList<Stage>>(null);
-  const targetRowIndex = Math.floor(stages.findIndex(({ id }) => id === targetStageId) / columnCount);
+  const targetRowIndex = Math.floor(
+    stages.findIndex(({ id }) => id === targetStageId) / columnCount,
+  );
 
   function scrollToTarget() {
-    if (targetRowIndex >= 0) listRef.current?.scrollToIndex({ index: targetRowIndex, animated: false });
+    if (targetRowIndex >= 0)
+      listRef.current?.scrollToIndex({
+        index: targetRowIndex,
+        animated: false,
+      });
   }
 
   useEffect(scrollToTarget, [targetRowIndex]);
@@ -38,10 +46,22 @@ export function StageGrid({ show, stages, targetStageId, onTouch }: Props) {
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
       initialNumToRender={Math.max(INITIAL_ROW_COUNT, targetRowIndex + 1)}
-      renderItem={({ item }) => <StageCard show={show} stage={item} width={cardWidth} controlLayout={controlLayout} />}
+      renderItem={({ item }) => (
+        <StageCard
+          show={show}
+          stage={item}
+          width={cardWidth}
+          controlLayout={controlLayout}
+        />
+      )}
       ListHeaderComponent={LocalLinkPrompt}
       // A row that is not measured yet is reached by an estimate first, and exactly once the content has grown.
-      onScrollToIndexFailed={({ index, averageItemLength }) => listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })}
+      onScrollToIndexFailed={({ index, averageItemLength }) =>
+        listRef.current?.scrollToOffset({
+          offset: index * averageItemLength,
+          animated: false,
+        })
+      }
       onContentSizeChange={scrollToTarget}
       onTouchStart={onTouch}
       columnWrapperStyle={columnCount > 1 ? styles.row : undefined}

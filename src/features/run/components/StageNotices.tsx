@@ -20,7 +20,9 @@ interface Props {
 export function StageNotices({ show, stage }: Props) {
   const { t } = useTranslation("run");
   const { locale } = useAppServices().adapters;
-  const minutesPastCurfew = useClockValue((nowMs) => getMinutesPastCurfew(stage, show, nowMs));
+  const minutesPastCurfew = useClockValue((nowMs) =>
+    getMinutesPastCurfew(stage, show, nowMs),
+  );
   const hasCurfewWarning = useStableWhileArmed(minutesPastCurfew > 0);
   const hasCue = useStableWhileArmed(getStageCue(stage) !== null);
   return (
@@ -29,7 +31,13 @@ export function StageNotices({ show, stage }: Props) {
         <StatusLine
           icon="alert-outline"
           tone="warning"
-          text={t("curfewWarning", { minutes: minutesPastCurfew, time: formatLocalTime(parseLocalTime(stage.curfew), locale.uses24HourClock()) })}
+          text={t("curfewWarning", {
+            minutes: minutesPastCurfew,
+            time: formatLocalTime(
+              parseLocalTime(stage.curfew),
+              locale.uses24HourClock(),
+            ),
+          })}
         />
       )}
       {hasCue && <ActiveCueStrip stage={stage} />}

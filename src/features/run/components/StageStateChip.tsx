@@ -3,7 +3,11 @@ import { useTranslation } from "react-i18next";
 import { SetStateChip } from "../../../components/SetStateChip";
 import { StateChip } from "../../../components/StateChip";
 import { useClockValue } from "../../../hooks/useClockValue";
-import { getCountdownPhase, getSetCountdown, getSetState } from "../../../models/countdown";
+import {
+  getCountdownPhase,
+  getSetCountdown,
+  getSetState,
+} from "../../../models/countdown";
 import type { Stage, StageSet } from "../../../models/protocol";
 import { findLastEndedSet } from "../../../models/stageSets";
 
@@ -17,12 +21,25 @@ export function StageStateChip({ stage, set }: Props) {
   const { t } = useTranslation("run");
   const countdown = getSetCountdown(set);
   const state = useClockValue(
-    (nowMs) => (set.state === "running" && getCountdownPhase(countdown, nowMs) === "warning" ? "warning" : getSetState(set, nowMs)),
+    (nowMs) =>
+      set.state === "running" &&
+      getCountdownPhase(countdown, nowMs) === "warning"
+        ? "warning"
+        : getSetState(set, nowMs),
     { phaseMs: countdown.endsAtMs },
   );
-  if (state === "warning") return <StateChip icon="timer-sand" tone="warning" label={t("state.warning")} />;
+  if (state === "warning")
+    return (
+      <StateChip icon="timer-sand" tone="warning" label={t("state.warning")} />
+    );
   if (state === "pending" && findLastEndedSet(stage.sets)) {
-    return <StateChip icon="swap-horizontal" tone="primary" label={t("state.betweenSets")} />;
+    return (
+      <StateChip
+        icon="swap-horizontal"
+        tone="primary"
+        label={t("state.betweenSets")}
+      />
+    );
   }
   return <SetStateChip state={state} />;
 }

@@ -7,8 +7,8 @@ import { getStartedAtRange } from "../../../models/applySetCommand";
 import { formatInstant } from "../../../models/instant";
 import { MAX_DURATION_SECONDS } from "../../../models/limits";
 import type { Stage, StageSet } from "../../../models/protocol";
-import { getEarlierStartMs } from "../services/setCommands";
 import { parseMinutes } from "../services/parseMinutes";
+import { getEarlierStartMs } from "../services/setCommands";
 import { MinutesRow } from "./MinutesRow";
 import { SetCommandButton } from "./SetCommandButton";
 
@@ -30,13 +30,26 @@ export function StartedEarlier({ stage, set, onSent }: Props) {
   const { earliestMs } = getStartedAtRange(stage, set, clock.getNowMs());
 
   function getError(): string | null {
-    if (minutes === null) return text === "" ? null : t("adjust.minutesRange", { max: MAX_MINUTES });
-    return startMs < earliestMs ? t("adjust.earlierLimit", { time: formatTime(earliestMs) }) : null;
+    if (minutes === null)
+      return text === ""
+        ? null
+        : t("adjust.minutesRange", { max: MAX_MINUTES });
+    return startMs < earliestMs
+      ? t("adjust.earlierLimit", { time: formatTime(earliestMs) })
+      : null;
   }
 
   const error = getError();
   return (
-    <MinutesRow label={t("adjust.earlierLabel")} hint={t("adjust.earlierHint", { time: formatTime(getEarlierStartMs(set, 0)) })} value={text} onChangeText={setText} error={error}>
+    <MinutesRow
+      label={t("adjust.earlierLabel")}
+      hint={t("adjust.earlierHint", {
+        time: formatTime(getEarlierStartMs(set, 0)),
+      })}
+      value={text}
+      onChangeText={setText}
+      error={error}
+    >
       <SetCommandButton
         set={set}
         command="edit"

@@ -13,5 +13,9 @@ export function TimingLine({ children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: spacing.md, flexDirection: "row", justifyContent: "space-between" },
+  line: {
+    columnGap: spacing.md,
+    flexDirection: "row",
+    justifyContent: "space-between",
+  },
 });

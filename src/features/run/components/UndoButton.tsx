@@ -17,7 +17,9 @@ export function UndoButton({ stage }: Props) {
   const { t } = useTranslation("run");
   const { clock } = useAppServices();
   const sendAction = useSendAction();
-  const isVisible = useStableWhileArmed(useClockValue((nowMs) => getUndoOption(stage, nowMs) !== null));
+  const isVisible = useStableWhileArmed(
+    useClockValue((nowMs) => getUndoOption(stage, nowMs) !== null),
+  );
   if (!isVisible) return null;
 
   const option = getUndoOption(stage, clock.getNowMs());

@@ -15,16 +15,24 @@ export type ControlLayout = "full" | "compact" | "stacked";
 
 function getControlLayout(scaledCardWidth: number): ControlLayout {
   if (scaledCardWidth >= MIN_WIDTH_FOR_ICONS) return "full";
-  return scaledCardWidth >= MIN_WIDTH_FOR_THREE_CONTROLS ? "compact" : "stacked";
+  return scaledCardWidth >= MIN_WIDTH_FOR_THREE_CONTROLS
+    ? "compact"
+    : "stacked";
 }
 
 export function useGridLayout(stageCount: number) {
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const availableWidth = width - insets.left - insets.right - 2 * spacing.base + CARD_GAP;
-  const fittingCount = Math.floor(availableWidth / (MIN_CARD_WIDTH * Math.max(1, fontScale) + CARD_GAP));
+  const availableWidth =
+    width - insets.left - insets.right - 2 * spacing.base + CARD_GAP;
+  const fittingCount = Math.floor(
+    availableWidth / (MIN_CARD_WIDTH * Math.max(1, fontScale) + CARD_GAP),
+  );
   const columnCount = Math.max(1, Math.min(stageCount, fittingCount));
-  const cardWidth = Math.min(MAX_CARD_WIDTH * fontScale, availableWidth / columnCount - CARD_GAP);
+  const cardWidth = Math.min(
+    MAX_CARD_WIDTH * fontScale,
+    availableWidth / columnCount - CARD_GAP,
+  );
   return {
     columnCount,
     cardWidth,

@@ -8,11 +8,18 @@ const MAX_LATENESS_MS = 6 * HOUR_MS;
 
 function isStageActive({ sets }: Stage, nowMs: number): boolean {
   const nextSet = findNextSet(sets);
-  const dueInMs = nextSet ? parseInstant(nextSet.plannedStart) - nowMs : Infinity;
-  return findLiveSet(sets) !== undefined || (dueInMs <= HOUR_MS && dueInMs > -MAX_LATENESS_MS);
+  const dueInMs = nextSet
+    ? parseInstant(nextSet.plannedStart) - nowMs
+    : Infinity;
+  return (
+    findLiveSet(sets) !== undefined ||
+    (dueInMs <= HOUR_MS && dueInMs > -MAX_LATENESS_MS)
+  );
 }
 
 /** Whether a set is live or due within the hour. */
 export function useIsShowActive(stages: Stage[]): boolean {
-  return useClockValue((nowMs) => stages.some((stage) => isStageActive(stage, nowMs)));
+  return useClockValue((nowMs) =>
+    stages.some((stage) => isStageActive(stage, nowMs)),
+  );
 }

@@ -17,7 +17,10 @@ import { StartedEarlier } from "../components/StartedEarlier";
 
 const COUNTDOWN_FONT_SIZE = 48;
 
-export function AdjustTimeScreen({ navigation, route }: RootScreenProps<"AdjustTime">) {
+export function AdjustTimeScreen({
+  navigation,
+  route,
+}: RootScreenProps<"AdjustTime">) {
   const { t } = useTranslation("run");
   const show = useAtomValue(showAtom);
   const stage = useStage(route.params.stageId);
@@ -26,17 +29,28 @@ export function AdjustTimeScreen({ navigation, route }: RootScreenProps<"AdjustT
   if (!show || !stage || !set || !isLive(set)) {
     return (
       <Sheet title={t("adjust.title")}>
-        <AppText variant="bodyLarge" tone="muted">{t("adjust.notLive")}</AppText>
+        <AppText variant="bodyLarge" tone="muted">
+          {t("adjust.notLive")}
+        </AppText>
       </Sheet>
     );
   }
   return (
     <Sheet title={t("adjust.title")} subtitle={`${set.artist} · ${stage.name}`}>
       <View>
-        <CountdownText countdown={getSetCountdown(set)} fontSize={COUNTDOWN_FONT_SIZE} tone={set.state === "paused" ? "muted" : undefined} />
+        <CountdownText
+          countdown={getSetCountdown(set)}
+          fontSize={COUNTDOWN_FONT_SIZE}
+          tone={set.state === "paused" ? "muted" : undefined}
+        />
         <LiveTiming stage={stage} set={set} />
       </View>
-      <CustomExtend show={show} stage={stage} set={set} onSent={navigation.goBack} />
+      <CustomExtend
+        show={show}
+        stage={stage}
+        set={set}
+        onSent={navigation.goBack}
+      />
       <ShortenControls set={set} />
       <StartedEarlier stage={stage} set={set} onSent={navigation.goBack} />
     </Sheet>

@@ -40,7 +40,9 @@ function HoldButton({ command, sets }: HoldButtonProps) {
 /** Pauses or resumes every live set, with one action per stage. */
 export function HoldShowScreen() {
   const { t } = useTranslation("run");
-  const liveStages = useAtomValue(stagesAtom).flatMap((stage) => stage.sets.filter(isLive).map((set) => ({ stage, set })));
+  const liveStages = useAtomValue(stagesAtom).flatMap((stage) =>
+    stage.sets.filter(isLive).map((set) => ({ stage, set })),
+  );
   const liveSets = liveStages.map(({ set }) => set);
   return (
     <Sheet
@@ -48,15 +50,30 @@ export function HoldShowScreen() {
       subtitle={t("hold.subtitle")}
       footer={
         <View style={layoutStyles.row}>
-          <HoldButton command="pause" sets={liveSets.filter(({ state }) => state !== "paused")} />
-          <HoldButton command="resume" sets={liveSets.filter(({ state }) => state === "paused")} />
+          <HoldButton
+            command="pause"
+            sets={liveSets.filter(({ state }) => state !== "paused")}
+          />
+          <HoldButton
+            command="resume"
+            sets={liveSets.filter(({ state }) => state === "paused")}
+          />
         </View>
       }
     >
       <View>
-        {liveStages.length === 0 && <AppText variant="bodyLarge" tone="muted">{t("hold.nothingLive")}</AppText>}
+        {liveStages.length === 0 && (
+          <AppText variant="bodyLarge" tone="muted">
+            {t("hold.nothingLive")}
+          </AppText>
+        )}
         {liveStages.map(({ stage, set }) => (
-          <ListRow key={stage.id} title={stage.name} description={set.artist} trailing={<StageStateChip stage={stage} set={set} />} />
+          <ListRow
+            key={stage.id}
+            title={stage.name}
+            description={set.artist}
+            trailing={<StageStateChip stage={stage} set={set} />}
+          />
         ))}
       </View>
     </Sheet>

@@ -34,10 +34,31 @@ export function RunScreen({ navigation, route }: TabScreenProps<"Run">) {
     <TabScreen
       title={show.name}
       isLive={hasLiveSet}
-      subtitle={[hasLiveSet && t("live"), format(parseISO(show.date), "EEE d MMMM"), zoneLabel].filter(Boolean).join(" · ")}
-      actions={stages.length > 1 && <IconButton icon="pause-circle-outline" label={t("hold.title")} onPress={() => navigation.navigate("HoldShow")} />}
+      subtitle={[
+        hasLiveSet && t("live"),
+        format(parseISO(show.date), "EEE d MMMM"),
+        zoneLabel,
+      ]
+        .filter(Boolean)
+        .join(" · ")}
+      actions={
+        stages.length > 1 && (
+          <IconButton
+            icon="pause-circle-outline"
+            label={t("hold.title")}
+            onPress={() => navigation.navigate("HoldShow")}
+          />
+        )
+      }
     >
-      <StageGrid show={show} stages={stages} targetStageId={targetStageId} onTouch={() => targetStageId && navigation.setParams({ stageId: undefined })} />
+      <StageGrid
+        show={show}
+        stages={stages}
+        targetStageId={targetStageId}
+        onTouch={() =>
+          targetStageId && navigation.setParams({ stageId: undefined })
+        }
+      />
     </TabScreen>
   );
 }
