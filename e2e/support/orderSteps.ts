@@ -2,7 +2,6 @@ import type { Locator, Page } from "@playwright/test";
 
 import type { ShowApi } from "./showApi";
 
-const DRAG_HOLD_MS = 300;
 const DRAG_STEP_COUNT = 12;
 
 /** Far enough ahead that no set is ever late. London is on summer time. */
@@ -50,9 +49,10 @@ export async function dragSet(
   await getHandle(artist).hover();
   const source = (await getHandle(artist).boundingBox())!;
   const target = (await getHandle(targetArtist).boundingBox())!;
+  const hapticCount = await page.evaluate(() => window.setcallAdapters.haptics.triggered.length);
   await page.mouse.down();
-  // The hold is part of the gesture: a row lifts only after a long press.
-  await page.waitForTimeout(DRAG_HOLD_MS);
+  // A row lifts after a short hold, and gives a haptic when it does.
+  await page.waitForFunction((count) => window.setcallAdapters.haptics.triggered.length > count, hapticCount);
   for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
     const offset = ((target.y - source.y) * step) / DRAG_STEP_COUNT;
     await page.mouse.move(

@@ -30,6 +30,7 @@ function createOption(
 export function createTimeZoneOptions(
   selectedTimeZone: string,
 ): TimeZoneOption[] {
+  const collator = new Intl.Collator("en");
   const options = rawTimeZones
     .map(({ name, countryName, alternativeName, mainCities, group }) =>
       createOption(name, `${countryName} · ${alternativeName}`, [
@@ -39,7 +40,7 @@ export function createTimeZoneOptions(
     )
     .concat(createOption("UTC", "Coordinated Universal Time"))
     .sort((left, right) =>
-      getZoneCity(left.timeZone).localeCompare(getZoneCity(right.timeZone)),
+      collator.compare(getZoneCity(left.timeZone), getZoneCity(right.timeZone)),
     );
   return [
     options.find(({ timeZone }) => timeZone === selectedTimeZone) ??
