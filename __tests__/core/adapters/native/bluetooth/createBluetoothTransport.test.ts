@@ -149,3 +149,12 @@ test("closing the listener stops advertising", async () => {
   listener.close();
   expect(radio.isAdvertising).toBe(false);
 });
+
+test("closing a replaced listener leaves the new one advertising", async () => {
+  const radio = createFakeBluetoothRadio(MAX_PACKET_SIZE);
+  const transport = createTransport(radio, "screen");
+  const oldListener = await transport.listen("screen-1", () => {});
+  await transport.listen("screen-1", () => {});
+  oldListener.close();
+  expect(radio.isAdvertising).toBe(true);
+});

@@ -82,12 +82,24 @@ export function createBluetoothTransport(
   central: BluetoothCentral,
   peripheral: BluetoothPeripheral,
 ): LocalTransport {
+  /** The device has one GATT server, so a new listener replaces the previous one. */
+  let stopCurrentListener: Unsubscribe | null = null;
+
   return {
     kind: "bluetooth",
     maxConnectionCount: MAX_CONNECTION_COUNT,
 
     async listen(_screenId, onConnection) {
+      stopCurrentListener?.();
       const stopAccepting = acceptCentrals(peripheral, onConnection);
+      function close() {
+        if (stopCurrentListener === close) {
+          stopCurrentListener = null;
+          stopAccepting();
+          peripheral.stopAdvertising();
+        }
+      }
+      stopCurrentListener = close;
       try {
         await peripheral.startAdvertising(
           SERVICE_UUID,
@@ -95,16 +107,10 @@ export function createBluetoothTransport(
           NOTIFY_UUID,
         );
       } catch (error) {
-        stopAccepting();
+        close();
         throw error;
       }
-      return {
-        getAddress: async () => null,
-        close() {
-          stopAccepting();
-          peripheral.stopAdvertising();
-        },
-      };
+      return { getAddress: async () => null, close };
     },
 
     discover: (onPeer) =>

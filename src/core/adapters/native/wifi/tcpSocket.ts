@@ -1,6 +1,8 @@
+import { Platform } from "react-native";
 import TcpSocket from "react-native-tcp-socket";
 
 import type { LocalTransport } from "../../LocalTransport";
+import { appActivity } from "../appState";
 import { getWifiIpAddress } from "../netInfo";
 import { createWifiTransport } from "./createWifiTransport";
 import { zeroconfDiscovery } from "./zeroconf";
@@ -14,5 +16,10 @@ export function createTcpTransport(): LocalTransport {
     discovery: zeroconfDiscovery,
     listenAddress: { host: "0.0.0.0", port: SCREEN_PORT },
     getWifiIpAddress,
+    // iOS reclaims the sockets of a suspended app.
+    onSocketsReclaimed: (listener) =>
+      appActivity.subscribe((isForeground) => {
+        if (isForeground && Platform.OS === "ios") listener();
+      }),
   });
 }

@@ -14,10 +14,10 @@ export const zeroconfDiscovery: ServiceDiscovery = {
     const zeroconf = new Zeroconf();
     // Publishing reports through promises, so it needs no event listeners.
     zeroconf.removeDeviceListeners();
-    // The OS renames a service on a conflict, so the id also goes in TXT.
+    // The library withdraws by name, so two overlapping servers need two names.
     const { name } = await zeroconf.publishService({
       ...serviceType,
-      name: screenId,
+      name: `${screenId}-${port}`,
       port,
       txt: { id: screenId },
     });
