@@ -136,6 +136,34 @@ test("saving a draft keeps a set that another operator added meanwhile", async (
     .toEqual(["Saint Cassette", "Velvet Arcade", "DJ Halcyon", "Dune Radio"]);
 });
 
+test("a set can be dragged below one that was just added", async ({
+  api,
+  orderPage,
+  show,
+}) => {
+  await createLineup(api, show.stageId, [["Dune Radio", "17:00", 30]]);
+  await expect(getSetRows(orderPage)).toHaveCount(4);
+
+  await dragSet(orderPage, "Dune Radio", "DJ Halcyon");
+
+  await expect(getSetRows(orderPage).last()).toContainText("Dune Radio");
+});
+
+test("a set dropped above the live one returns to its position", async ({
+  api,
+  orderPage,
+  show,
+}) => {
+  await api.startSet((await api.getStage(show.stageId)).sets[0]!);
+  await expect(getSetRows(orderPage).first()).toContainText("Running");
+  const getRowBox = () => getSetRows(orderPage).nth(1).boundingBox();
+  const expectedBox = await getRowBox();
+
+  await dragSet(orderPage, "Saint Cassette", "Velvet Arcade");
+
+  await expect.poll(getRowBox).toEqual(expectedBox);
+});
+
 test("a set moves to another stage", async ({ api, orderPage, show }) => {
   await openSet(orderPage, "DJ Halcyon");
   await tapTwice(orderPage, "Move to Forest Tent");
@@ -209,7 +237,7 @@ test("a local time that the clock change skips is refused by name", async ({
   expect((await api.getStage(stageId)).sets).toEqual([]);
 });
 
-test("the end of an order of 200 sets can be dragged", async ({
+test("an order of 200 sets mounts only the rows near the viewport", async ({
   api,
   openOperator,
 }) => {
@@ -228,9 +256,10 @@ test("the end of an order of 200 sets can be dragged", async ({
   const { page } = await openOperator({ showId });
   await openOrderTab(page);
 
-  await dragSet(page, "Act 198", "Act 197");
+  await dragSet(page, "Act 3", "Act 2");
 
-  await expect(getSetRows(page).nth(196)).toContainText("Act 198");
+  await expect(getSetRows(page).nth(1)).toContainText("Act 3");
+  expect(await getSetRows(page).count()).toBeLessThan(60);
 });
 
 test.describe("for an operator in Los Angeles", () => {

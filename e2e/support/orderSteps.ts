@@ -44,15 +44,22 @@ export async function dragSet(
   artist: string,
   targetArtist: string,
 ) {
-  const getHandle = (name: string) =>
-    page.getByRole("img", { name: `Drag ${name}`, exact: true });
-  await getHandle(artist).hover();
-  const source = (await getHandle(artist).boundingBox())!;
-  const target = (await getHandle(targetArtist).boundingBox())!;
-  const hapticCount = await page.evaluate(() => window.setcallAdapters.haptics.triggered.length);
+  const handle = page.getByRole("img", { name: `Drag ${artist}`, exact: true });
+  await handle.hover();
+  const source = (await handle.boundingBox())!;
+  const target = (await getSetRows(page)
+    .getByRole("button", { name: targetArtist })
+    .first()
+    .boundingBox())!;
+  const hapticCount = await page.evaluate(
+    () => window.setcallAdapters.haptics.triggered.length,
+  );
   await page.mouse.down();
   // A row lifts after a short hold, and gives a haptic when it does.
-  await page.waitForFunction((count) => window.setcallAdapters.haptics.triggered.length > count, hapticCount);
+  await page.waitForFunction(
+    (count) => window.setcallAdapters.haptics.triggered.length > count,
+    hapticCount,
+  );
   for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
     const offset = ((target.y - source.y) * step) / DRAG_STEP_COUNT;
     await page.mouse.move(

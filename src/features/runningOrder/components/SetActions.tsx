@@ -10,6 +10,7 @@ import { TwoTapButton } from "../../../components/TwoTapButton";
 import { useSendAction } from "../../../hooks/useSendAction";
 import { moveItem } from "../../../models/moveItem";
 import type { Stage, StageSet } from "../../../models/protocol";
+import { createSetDraft } from "../../../models/setDrafts";
 import { isLive, isPending } from "../../../models/stageSets";
 import { useOrderDraft } from "../hooks/useOrderDraft";
 import { getPendingSetIds } from "../services/orderDraft";
@@ -31,15 +32,7 @@ export function SetActions({ stage, set, hasEdits, onClose }: Props) {
 
   function sendCommand(command: "skip" | "reset" | "delete") {
     onClose();
-    sendAction({
-      name: "set.command",
-      payload: {
-        command,
-        stageId: stage.id,
-        setId: set.id,
-        version: set.version,
-      },
-    });
+    sendAction(createSetDraft(set, command));
   }
 
   function moveSet(offset: number) {

@@ -9,7 +9,7 @@ import { RemainingTime } from "./RemainingTime";
 
 const SEPARATOR = " · ";
 
-type Props = Omit<OrderRow, "gapMinutes">;
+type Props = Omit<OrderRow, "gapMinutes" | "savedPosition">;
 
 export function SetDetails({ set, isLast, lateStartMs, previousStart }: Props) {
   const { t } = useTranslation("runningOrder");

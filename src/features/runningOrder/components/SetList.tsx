@@ -1,14 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
-import Animated, { useAnimatedRef } from "react-native-reanimated";
-import Sortable from "react-native-sortables";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import ReorderableList from "react-native-reorderable-list";
 
 import { spacing } from "../../../app/spacing";
 import { Button } from "../../../components/Button";
@@ -16,17 +10,19 @@ import { FLOATING_BUTTON_CLEARANCE } from "../../../components/FloatingButton";
 import { layoutStyles } from "../../../components/layoutStyles";
 import { useAppServices } from "../../../hooks/useAppServices";
 import { useClockValue } from "../../../hooks/useClockValue";
-import { moveItem } from "../../../models/moveItem";
 import type { Show, Stage, StageSet } from "../../../models/protocol";
 import { getMinutesPastCurfew } from "../../../models/schedule";
 import { useExpectedStarts } from "../hooks/useExpectedStarts";
-import { getPendingSetIds } from "../services/orderDraft";
+import { useRowReordering } from "../hooks/useRowReordering";
 import { createOrderRows, type OrderRow } from "../services/orderRows";
 import { ScheduleNote } from "./ScheduleNote";
 import { SetRow } from "./SetRow";
 
 /** More finished sets than this are collapsed, so that the list opens near the live one. */
 const VISIBLE_FINISHED_COUNT = 2;
+/** In viewport heights. Every mounted row takes part in a drag's animation. */
+const WINDOW_SIZE = 5;
+const LIFTED_ROW_STYLE = { opacity: 1 };
 
 interface Props {
   show: Show;
@@ -39,9 +35,8 @@ interface Props {
 export function SetList({ show, stage, sets, onReorder }: Props) {
   const { t } = useTranslation("runningOrder");
   const navigation = useNavigation();
-  const { haptics, locale } = useAppServices().adapters;
+  const { locale } = useAppServices().adapters;
   const { fontScale } = useWindowDimensions();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [isExpanded, setIsExpanded] = useState(false);
   const draftStage = useMemo(() => ({ ...stage, sets }), [stage, sets]);
   const expectedStarts = useExpectedStarts(draftStage, show);
@@ -56,26 +51,11 @@ export function SetList({ show, stage, sets, onReorder }: Props) {
     () => createOrderRows(sets, stage.sets, expectedStarts).slice(hiddenCount),
     [expectedStarts, hiddenCount, sets, stage.sets],
   );
-
-  // Rows are memoized, so their callbacks read the current order through a ref.
-  const latestRef = useRef({ sets, onReorder });
-  useLayoutEffect(() => {
-    latestRef.current = { sets, onReorder };
-  });
-  const moveSet = useCallback(
-    (setId: string, offset: number) => {
-      const latest = latestRef.current;
-      const setIds = moveItem(getPendingSetIds(latest.sets), setId, offset);
-      latest.onReorder(setIds);
-      AccessibilityInfo.announceForAccessibility(
-        t("row.moved", {
-          number: setIds.indexOf(setId) + 1,
-          count: setIds.length,
-        }),
-      );
-    },
-    [t],
+  const { dropCount, dropSet, liftSet, moveSet } = useRowReordering(
+    sets.slice(hiddenCount),
+    onReorder,
   );
+
   const openSet = useCallback(
     (setId: string) =>
       navigation.navigate("SetForm", { stageId: stage.id, setId }),
@@ -88,62 +68,57 @@ export function SetList({ show, stage, sets, onReorder }: Props) {
         {...item}
         timeColumnWidth={timeColumnWidth}
         onOpen={openSet}
+        onLift={liftSet}
         onMove={moveSet}
       />
     ),
-    [moveSet, openSet, timeColumnWidth],
+    [liftSet, moveSet, openSet, timeColumnWidth],
   );
 
   return (
-    <Animated.ScrollView
-      ref={scrollRef}
+    <ReorderableList
+      role="list"
+      aria-label={stage.name}
+      data={rows}
+      extraData={dropCount}
+      // The list caches offsets by index, so a row whose saved index changes must be measured again.
+      keyExtractor={({ set, savedPosition }) =>
+        `${set.id}:${savedPosition - hiddenCount}`
+      }
+      renderItem={renderRow}
+      onReorder={dropSet}
+      shouldUpdateActiveItem
+      cellAnimations={LIFTED_ROW_STYLE}
+      windowSize={WINDOW_SIZE}
       contentContainerStyle={[layoutStyles.column, styles.content]}
-    >
-      {hiddenCount > 0 && (
-        <Button
-          isCompact
-          variant="text"
-          icon="history"
-          label={t("showEarlier", { count: hiddenCount })}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-      <View role="list" aria-label={stage.name}>
-        <Sortable.Grid
-          customHandle
-          columns={1}
-          data={rows}
-          keyExtractor={getRowKey}
-          renderItem={renderRow}
-          scrollableRef={scrollRef}
-          activeItemScale={1.02}
-          dragActivationDelay={100}
-          overDrag="vertical"
-          itemEntering={null}
-          itemExiting={null}
-          itemsLayoutTransitionMode="reorder"
-          onDragStart={() => haptics.trigger("selection")}
-          onDragEnd={({ data }) =>
-            onReorder(getPendingSetIds(data.map(({ set }) => set)))
-          }
-        />
-      </View>
-      {minutesPastCurfew > 0 && (
-        <View
-          style={[styles.curfew, { marginStart: timeColumnWidth + spacing.md }]}
-        >
-          <ScheduleNote
-            isWarning
-            text={t("pastCurfew", { count: minutesPastCurfew })}
+      ListHeaderComponent={
+        hiddenCount > 0 ? (
+          <Button
+            isCompact
+            variant="text"
+            icon="history"
+            label={t("showEarlier", { count: hiddenCount })}
+            onPress={() => setIsExpanded(true)}
           />
-        </View>
-      )}
-    </Animated.ScrollView>
+        ) : undefined
+      }
+      ListFooterComponent={
+        minutesPastCurfew > 0 ? (
+          <View
+            style={[
+              styles.curfew,
+              { marginStart: timeColumnWidth + spacing.md },
+            ]}
+          >
+            <ScheduleNote
+              isWarning
+              text={t("pastCurfew", { count: minutesPastCurfew })}
+            />
+          </View>
+        ) : undefined
+      }
+    />
   );
-}
-
-function getRowKey({ set }: OrderRow): string {
-  return set.id;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Sortable from "react-native-sortables";
+import { useIsActive } from "react-native-reorderable-list";
 
 import { radius, sizes, spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
@@ -13,6 +13,7 @@ import { Touchable } from "../../../components/Touchable";
 import { useTimeFormatter } from "../../../hooks/useTimeFormatter";
 import { isLive, isPending } from "../../../models/stageSets";
 import type { OrderRow } from "../services/orderRows";
+import { DragHandle } from "./DragHandle";
 import { LiveSetFrame } from "./LiveSetFrame";
 import { ScheduleNote } from "./ScheduleNote";
 import { SetDetails } from "./SetDetails";
@@ -20,6 +21,7 @@ import { SetDetails } from "./SetDetails";
 interface Props extends OrderRow {
   timeColumnWidth: number;
   onOpen(setId: string): void;
+  onLift(setId: string): void;
   onMove(setId: string, offset: number): void;
 }
 
@@ -27,6 +29,7 @@ export const SetRow = memo(function SetRowContent({
   gapMinutes,
   timeColumnWidth,
   onOpen,
+  onLift,
   onMove,
   ...detailsProps
 }: Props) {
@@ -34,6 +37,7 @@ export const SetRow = memo(function SetRowContent({
   const { colors } = useAppTheme();
   const formatTime = useTimeFormatter();
   const { set } = detailsProps;
+  const isLifted = useIsActive();
   const isDone = set.state === "done";
   const tone = isDone ? "muted" : "default";
   const moveActions = [
@@ -51,7 +55,13 @@ export const SetRow = memo(function SetRowContent({
 
   return (
     <View role="listitem">
-      <View style={[styles.gap, { marginStart: timeColumnWidth + spacing.md }]}>
+      <View
+        style={[
+          styles.gap,
+          { marginStart: timeColumnWidth + spacing.md },
+          isLifted && styles.hidden,
+        ]}
+      >
         {gapMinutes !== null && (
           <ScheduleNote
             text={getGapText(gapMinutes)}
@@ -60,7 +70,14 @@ export const SetRow = memo(function SetRowContent({
         )}
       </View>
       <View
-        style={[styles.row, !isDone && { backgroundColor: colors.surface }]}
+        style={[
+          styles.row,
+          !isDone && {
+            backgroundColor: isLifted
+              ? colors.primaryContainer
+              : colors.surface,
+          },
+        ]}
       >
         <Touchable
           accessibilityActions={isPending(set) ? moveActions : undefined}
@@ -85,28 +102,21 @@ export const SetRow = memo(function SetRowContent({
           </View>
         </Touchable>
         {isLive(set) && <LiveSetFrame set={set} />}
-        <Sortable.Handle mode={isPending(set) ? "draggable" : "fixed-order"}>
-          {isPending(set) && (
-            <View
-              role="img"
-              aria-label={t("row.drag", { artist: set.artist })}
-              style={styles.handle}
-            >
-              <Icon
-                name="drag-horizontal-variant"
-                color={colors.onSurfaceVariant}
-              />
-            </View>
-          )}
-          {isDone && (
-            <View style={styles.handle}>
-              <Icon
-                name={set.startedAt ? "check" : "skip-next-outline"}
-                color={colors.onSurfaceVariant}
-              />
-            </View>
-          )}
-        </Sortable.Handle>
+        {isPending(set) && (
+          <DragHandle
+            artist={set.artist}
+            onLift={() => onLift(set.id)}
+            style={styles.handle}
+          />
+        )}
+        {isDone && (
+          <View style={styles.handle}>
+            <Icon
+              name={set.startedAt ? "check" : "skip-next-outline"}
+              color={colors.onSurfaceVariant}
+            />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -128,6 +138,7 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.xs,
     paddingStart: spacing.md,
   },
+  hidden: { opacity: 0 },
   time: { fontSize: 18 },
   handle: {
     alignItems: "center",

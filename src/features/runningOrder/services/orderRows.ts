@@ -4,6 +4,8 @@ import { getPlannedGapMs } from "../../../models/schedule";
 
 export interface OrderRow {
   set: StageSet;
+  /** The set's position before the draft. */
+  savedPosition: number;
   isLast: boolean;
   /** From the previous unfinished set. Negative for an overlap, null for the first. */
   gapMinutes: number | null;
@@ -35,6 +37,7 @@ export function createOrderRows(
     }
     return {
       set: isRetimed ? set : savedSet,
+      savedPosition: savedSet.position,
       isLast: index === sets.length - 1,
       gapMinutes,
       lateStartMs:

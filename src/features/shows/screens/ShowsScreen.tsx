@@ -19,7 +19,7 @@ export function ShowsScreen({ navigation }: TabScreenProps<"Shows">) {
   const { data: shows, isError, refetch } = useShows();
   const openShow = useAtomValue(showAtom);
   const showToast = useToast();
-  // The live mark and the set count change without a `shows.changed` event.
+  // Set counts change without a `shows.changed` event.
   useFocusEffect(useRefreshShows());
   const createAction = {
     label: t("newShow"),
