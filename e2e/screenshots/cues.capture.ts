@@ -1,7 +1,7 @@
 import { capture } from "../support/capture";
+import { tapTwice } from "../support/controlSteps";
 import { createLiveShow } from "../support/displaySteps";
 import { expect, test } from "../support/fixtures";
-import { tapTwice } from "../support/tapTwice";
 
 test("cue sheet", async ({ api, openOperator, openScreen }) => {
   const { showId, stageId, set } = await createLiveShow(api, 26 * 60);

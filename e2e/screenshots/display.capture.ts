@@ -2,6 +2,7 @@ import { addMinutes } from "date-fns";
 
 import type { MemberHelloAcknowledgement } from "../../src/models/protocol";
 import { capture, captureDisplay } from "../support/capture";
+import { tapTwice } from "../support/controlSteps";
 import {
   createLiveShow,
   LONGEST_CUES,
@@ -9,7 +10,6 @@ import {
   raiseEmergency,
 } from "../support/displaySteps";
 import { expect, test } from "../support/fixtures";
-import { tapTwice } from "../support/tapTwice";
 
 const ARTISTS = [
   "Mirela & the Tides",

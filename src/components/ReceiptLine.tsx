@@ -23,9 +23,10 @@ interface Props {
   noun: "monitors" | "screens";
   verb?: "shown" | "flash" | "clear";
   color?: string;
+  numberOfLines?: number;
 }
 
-function ReceiptLine({ receipt, noun, verb = "shown", color }: Props) {
+function ReceiptLine({ receipt, noun, verb = "shown", ...lineProps }: Props) {
   const { t } = useTranslation("cues");
   const { status, shownCount, targetCount, missingScreens } = receipt;
   const [icon, tone] = STATUS_STYLES[status];
@@ -52,18 +53,25 @@ function ReceiptLine({ receipt, noun, verb = "shown", color }: Props) {
     });
     return status === "complete"
       ? countText
-      : `${countText} · ${getMissingText()}`;
+      : `${countText}\n${getMissingText()}`;
   }
 
-  return <StatusLine icon={icon} text={getText()} tone={tone} color={color} />;
+  return <StatusLine icon={icon} text={getText()} tone={tone} {...lineProps} />;
 }
 
 /** Says which screens have drawn `cue`, from their own reports. */
-export function CueReceiptLine({ cue }: { cue: Cue }) {
+export function CueReceiptLine({
+  cue,
+  numberOfLines,
+}: {
+  cue: Cue;
+  numberOfLines?: number;
+}) {
   const { kind, screenId } = cue;
   return (
     <ReceiptLine
       receipt={useCueReceipt(cue)}
+      numberOfLines={numberOfLines}
       noun={screenId === null ? "monitors" : "screens"}
       verb={kind === "flash" || kind === "clear" ? kind : "shown"}
     />

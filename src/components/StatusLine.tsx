@@ -12,9 +12,10 @@ interface Props {
   tone: Tone;
   /** Overrides the tone's color, on a colored surface. */
   color?: string;
+  numberOfLines?: number;
 }
 
-export function StatusLine({ icon, text, tone, color }: Props) {
+export function StatusLine({ icon, text, tone, color, numberOfLines }: Props) {
   const { colors } = useAppTheme();
   const foreground = color ?? getToneColors(colors, tone).foreground;
   return (
@@ -22,7 +23,12 @@ export function StatusLine({ icon, text, tone, color }: Props) {
       <View style={styles.icon}>
         <Icon name={icon} size={16} color={foreground} />
       </View>
-      <AppText style={[styles.text, { color: foreground }]}>{text}</AppText>
+      <AppText
+        numberOfLines={numberOfLines}
+        style={[styles.text, { color: foreground }]}
+      >
+        {text}
+      </AppText>
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { useAppTheme } from "../../app/theme";
-import { useClockValue } from "../../hooks/useClockValue";
+import { useNowMs } from "../../hooks/useClockValue";
 import { useTimeFormatter } from "../../hooks/useTimeFormatter";
+import { MINUTE_MS } from "../../models/instant";
 import { DisplayText } from "./DisplayText";
 import { FittedText } from "./FittedText";
 import type { Size } from "./fitText";
@@ -24,7 +25,7 @@ export function DisplayHeader({
   timeZone,
 }: Props) {
   const { colors } = useAppTheme();
-  const timeOfDay = useClockValue(useTimeFormatter(timeZone));
+  const timeOfDay = useTimeFormatter(timeZone)(useNowMs(MINUTE_MS));
   return (
     <View style={styles.header}>
       <FittedText

@@ -23,6 +23,8 @@ import { MonitorBody } from "./MonitorBody";
 interface Props extends Size {
   content: DisplayContent;
   insets?: EdgeInsets;
+  /** The screen has a stage whose state has not arrived yet. */
+  isLoading?: boolean;
   /** The device's own controls, at the end of the footer. */
   renderControls?(layout: DisplayLayout): ReactNode;
 }
@@ -33,6 +35,7 @@ export function DisplayView({
   width,
   height,
   insets = NO_INSETS,
+  isLoading = false,
   renderControls,
 }: Props) {
   const layout = getDisplayLayout({ width, height }, insets);
@@ -50,7 +53,11 @@ export function DisplayView({
         ]}
       >
         <View style={layout.body}>
-          <DisplayBody content={content} layout={layout} />
+          <DisplayBody
+            content={content}
+            layout={layout}
+            isLoading={isLoading}
+          />
         </View>
         <DisplayFooter
           stage={hasCaption ? content.stage : null}
@@ -65,18 +72,21 @@ export function DisplayView({
 function DisplayBody({
   content: { role, stage, cue, emergencies },
   layout,
+  isLoading,
 }: {
+  isLoading: boolean;
   content: DisplayContent;
   layout: DisplayLayout;
 }) {
   const { t } = useTranslation("display");
   const { body } = layout;
   if (!stage) {
+    const key = isLoading ? "loading" : "notAssigned";
     return (
       <DisplayMessage
         {...body}
-        title={t("notAssigned.title")}
-        message={t("notAssigned.message")}
+        title={t(`${key}.title`)}
+        message={t(`${key}.message`)}
       />
     );
   }

@@ -39,6 +39,8 @@ export function FittedCountdown({
   const phaseTone = reading.phase === "normal" ? "default" : reading.phase;
   const color = getToneColors(colors, tone ?? phaseTone).foreground;
   const { ascent, digitHeight, lineHeight } = TIME_FONT_METRICS;
+  // Spare width, so that pixel rounding cannot wrap the last digit.
+  const overhang = fontSize * 0.05;
   return (
     <View style={[styles.box, { width, height }]}>
       {label && (
@@ -65,7 +67,9 @@ export function FittedCountdown({
             { color, fontSize, textAlign },
             {
               height: fontSize * lineHeight,
+              left: textAlign === "left" ? 0 : -overhang,
               lineHeight: fontSize * lineHeight,
+              right: textAlign === "right" ? 0 : -overhang,
               top: fontSize * (digitHeight - ascent),
             },
           ]}
@@ -82,9 +86,7 @@ const styles = StyleSheet.create({
   digits: {
     ...timeTextStyle,
     includeFontPadding: false,
-    left: 0,
     pointerEvents: "none",
     position: "absolute",
-    right: 0,
   },
 });

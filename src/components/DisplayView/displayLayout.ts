@@ -31,10 +31,10 @@ export function getDisplayLayout(
   const padding = {
     top: Math.max(unit * 4, insets.top),
     right: sidePadding,
-    bottom: Math.max(unit * 1.5, insets.bottom),
+    bottom: Math.max(unit, insets.bottom),
     left: sidePadding,
   };
-  const footerHeight = Math.max(sizes.touchTarget, unit * 11);
+  const footerHeight = Math.max(sizes.control, unit * 12.5);
   return {
     unit,
     isPortrait,

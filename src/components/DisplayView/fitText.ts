@@ -11,6 +11,8 @@ export interface Size {
 
 const MIN_FONT_SIZE = 1;
 const FONT_SIZE_STEP_RATIO = 0.97;
+/** Android rounds a font size up to whole pixels. */
+const USABLE_WIDTH_RATIO = 0.98;
 /** A word up to this width shrinks the text instead of breaking across lines. */
 const MAX_UNBROKEN_WORD_WIDTH_EM = 9;
 const WORD_PATTERN = /[^ -]*-|[^ -]+| /g;
@@ -64,10 +66,11 @@ function countLines(words: Word[], lineWidthEm: number): number {
 export function fitText(text: string, box: Size, maxFontSize: number) {
   const words = splitWords(text);
   const lineHeightEm = getLineHeightEm(text);
+  const lineWidth = box.width * USABLE_WIDTH_RATIO;
   let fontSize = Math.max(MIN_FONT_SIZE, maxFontSize);
   while (
     fontSize > MIN_FONT_SIZE &&
-    countLines(words, box.width / fontSize) * lineHeightEm * fontSize >
+    countLines(words, lineWidth / fontSize) * lineHeightEm * fontSize >
       box.height
   ) {
     fontSize *= FONT_SIZE_STEP_RATIO;

@@ -19,7 +19,10 @@ import { getStageMonitors, isScreenReachable } from "../../../models/receipts";
 
 /** How long the receipt of a Flash or a Clear stays, since neither remains in force. */
 const RECEIPT_DURATION_MS = 8000;
+const MIN_PREVIEW_WIDTH = 120;
 const MAX_PREVIEW_WIDTH = 192;
+/** Below this height the header shrinks, to leave room for the keyboard. */
+const SHORT_WINDOW_HEIGHT = 480;
 
 interface Props {
   stage: Stage;
@@ -36,7 +39,11 @@ export function CueSheetHeader({ stage, latestCue }: Props) {
   const reachableMonitors = monitors.filter((monitor) =>
     isScreenReachable(monitor, isOnline),
   );
-  const reportedContent = reachableMonitors[0]?.report?.content;
+  const previewMonitor = reachableMonitors[0] ?? monitors[0];
+  const isShortWindow = height < SHORT_WINDOW_HEIGHT;
+  const previewWidth = isShortWindow
+    ? MIN_PREVIEW_WIDTH
+    : Math.min(width * 0.38, MAX_PREVIEW_WIDTH);
   const isLatestPending = useAtomValue(pendingActionsAtom).some(
     ({ payload }) => payload.actionId === latestCue?.id,
   );
@@ -51,19 +58,19 @@ export function CueSheetHeader({ stage, latestCue }: Props) {
     monitors.length > 0 && reachableMonitors.length === monitors.length;
 
   return (
-    <View style={styles.header}>
-      {/* With no report to draw, the expected picture is dimmed. */}
-      <View style={!reportedContent && styles.unconfirmed}>
+    <View style={[styles.header, !isShortWindow && styles.tallHeader]}>
+      {/* Dimmed unless it is a reachable monitor's own report. */}
+      <View style={reachableMonitors.length === 0 && styles.unconfirmed}>
         <DisplayPreview
           content={
-            reportedContent ??
+            previewMonitor?.report?.content ??
             getDisplayContent(state, {
               id: "",
               role: "monitor",
               stageId: stage.id,
             })
           }
-          width={Math.min(Math.min(width, height) * 0.38, MAX_PREVIEW_WIDTH)}
+          width={previewWidth}
         />
       </View>
       <View style={styles.titles}>
@@ -71,7 +78,10 @@ export function CueSheetHeader({ stage, latestCue }: Props) {
           {stage.name}
         </AppText>
         {receiptCue ? (
-          <CueReceiptLine cue={receiptCue} />
+          <CueReceiptLine
+            cue={receiptCue}
+            numberOfLines={isShortWindow ? 2 : 3}
+          />
         ) : (
           <StatusLine
             icon={isEveryMonitorOnline ? "monitor" : "monitor-off"}
@@ -93,6 +103,8 @@ export function CueSheetHeader({ stage, latestCue }: Props) {
 
 const styles = StyleSheet.create({
   header: { alignItems: "center", flexDirection: "row", gap: spacing.md },
+  // Holds the title and the longest receipt, so that a receipt moves no control.
+  tallHeader: { minHeight: 88 },
   unconfirmed: { opacity: 0.5 },
   titles: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -9,17 +9,18 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { spacing } from "../../../app/spacing";
 import { displayTheme } from "../../../app/theme";
 import { FLASH_DURATION_MS } from "../hooks/useFlash";
 
 /** Each of the three pulses fades in and out. */
 const FADE_COUNT = 6;
+const FRAME_WIDTH_RATIO = 0.04;
 
 /** Three pulses over the whole display, or a steady frame with reduced motion. */
 export function FlashOverlay() {
   const { t } = useTranslation("display");
   const isReducedMotion = useReducedMotion();
+  const { width, height } = useWindowDimensions();
   const opacity = useSharedValue(0);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -35,7 +36,12 @@ export function FlashOverlay() {
       aria-label={t("flash")}
       style={[
         styles.overlay,
-        isReducedMotion ? styles.frame : [styles.fill, pulseStyle],
+        isReducedMotion
+          ? [
+              styles.frame,
+              { borderWidth: Math.min(width, height) * FRAME_WIDTH_RATIO },
+            ]
+          : [styles.fill, pulseStyle],
       ]}
     />
   );
@@ -46,6 +52,5 @@ const styles = StyleSheet.create({
   fill: { backgroundColor: displayTheme.colors.onSurface },
   frame: {
     borderColor: displayTheme.colors.onSurface,
-    borderWidth: spacing.base,
   },
 });

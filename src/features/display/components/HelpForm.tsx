@@ -129,7 +129,13 @@ export function HelpForm({ draft, onChangeDraft, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: spacing.sm, padding: spacing.base, paddingTop: spacing.sm },
+  form: {
+    flexGrow: 1,
+    justifyContent: "center",
+    gap: spacing.sm,
+    padding: spacing.base,
+    paddingTop: spacing.sm,
+  },
   reasons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   reason: { flexBasis: "40%", flexGrow: 1 },
   draftRow: { alignItems: "flex-start", flexDirection: "row", gap: spacing.sm },

@@ -7,6 +7,7 @@ import {
   getFooterFontSize,
 } from "../../../components/DisplayView/displayLayout";
 import { DisplayView } from "../../../components/DisplayView/DisplayView";
+import type { ScreenDetails } from "../../../core/state/session";
 import { useLayoutSize } from "../../../hooks/useLayoutSize";
 import type { DisplayContent } from "../../../models/protocol";
 import { HelpButton } from "./HelpButton";
@@ -17,7 +18,7 @@ const CONTROLS_TIMEOUT_MS = 8000;
 
 interface Props {
   content: DisplayContent;
-  screenName: string;
+  screen: ScreenDetails;
   emergencyKey: string;
   insets: EdgeInsets;
   /** Undefined while the help form is open. */
@@ -27,7 +28,7 @@ interface Props {
 /** The display with this device's controls. In a blackout they show only after a tap. */
 export function LiveDisplay({
   content,
-  screenName,
+  screen,
   emergencyKey,
   insets,
   onRequestHelp,
@@ -59,7 +60,7 @@ export function LiveDisplay({
   return (
     <View onLayout={onLayout} style={styles.view}>
       <LeaveGesture
-        screenName={screenName}
+        screenName={screen.name}
         emergencyKey={emergencyKey}
         onTap={() => setTapCount(isBlackedOut ? tapCount + 1 : 0)}
       >
@@ -67,6 +68,7 @@ export function LiveDisplay({
           {...size}
           content={content}
           insets={insets}
+          isLoading={screen.stageId !== null && content.stage === null}
           renderControls={renderControls}
         />
       </LeaveGesture>

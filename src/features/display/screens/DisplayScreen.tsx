@@ -74,7 +74,7 @@ function DisplayMode({ screen }: { screen: ScreenDetails }) {
     <View style={[styles.screen, isLandscape && styles.row]}>
       <LiveDisplay
         content={content}
-        screenName={screen.name}
+        screen={screen}
         emergencyKey={emergencyKey}
         insets={hasPanel ? { ...insets, [sharedEdge]: 0 } : insets}
         onRequestHelp={isHelpOpen ? undefined : () => setIsHelpOpen(true)}
