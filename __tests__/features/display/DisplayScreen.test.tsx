@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { getAnimatedStyle } from "react-native-reanimated";
 
 import { SHOW_ID } from "../../support/builders";
 import { advanceTime } from "../../support/renderApp";
@@ -66,6 +67,20 @@ describe("a flash", () => {
     expect(queryFlash()).not.toBeNull();
     await advanceTime(100);
     expect(queryFlash()).toBeNull();
+  });
+
+  it("pulses three times", async () => {
+    const { sendCue } = await renderDisplay();
+    await sendCue("flash");
+    let pulseCount = 0;
+    let wasBright = false;
+    for (let elapsedMs = 0; elapsedMs < 1950; elapsedMs += 50) {
+      await advanceTime(50);
+      const isBright = Number(getAnimatedStyle(queryFlash()!).opacity) > 0.5;
+      if (isBright && !wasBright) pulseCount += 1;
+      wasBright = isBright;
+    }
+    expect(pulseCount).toBe(3);
   });
 
   it("does not replay when the state next changes", async () => {

@@ -41,6 +41,8 @@ export function FittedCountdown({
   const { ascent, digitHeight, lineHeight } = TIME_FONT_METRICS;
   // Spare width, so that pixel rounding cannot wrap the last digit.
   const overhang = fontSize * 0.05;
+  const left = textAlign === "left" ? 0 : -overhang;
+  const right = textAlign === "right" ? 0 : -overhang;
   return (
     <View style={[styles.box, { width, height }]}>
       {label && (
@@ -67,9 +69,9 @@ export function FittedCountdown({
             { color, fontSize, textAlign },
             {
               height: fontSize * lineHeight,
-              left: textAlign === "left" ? 0 : -overhang,
+              left,
               lineHeight: fontSize * lineHeight,
-              right: textAlign === "right" ? 0 : -overhang,
+              right,
               top: fontSize * (digitHeight - ascent),
             },
           ]}
