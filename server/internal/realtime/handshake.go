@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/zishang520/socket.io/parsers/engine/v3/packet"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 
 	"setcall/server/internal/apierror"
@@ -27,7 +26,8 @@ func (s *Server) handleHandshake(client *socket.Socket, next func(*socket.Extend
 }
 
 func (s *Server) admitClient(client *socket.Socket) error {
-	if !s.requestLock.TryRLock() {
+	t, isOpen := s.transports.Load(client.Conn().Id())
+	if !isOpen || !s.requestLock.TryRLock() {
 		return apierror.Unavailable
 	}
 	defer s.requestLock.RUnlock()
@@ -40,7 +40,7 @@ func (s *Server) admitClient(client *socket.Socket) error {
 	if err != nil {
 		return err
 	}
-	c := newConnection(principal, client.Conn(), s.logger)
+	c := newConnection(t.(*transport), principal)
 	if !s.hub.addConnection(c) {
 		return apierror.Unavailable
 	}
@@ -61,15 +61,8 @@ func (s *Server) attachListeners(client *socket.Socket, c *connection) error {
 	client.SetData(c)
 	client.OnAny(func(arguments ...any) { s.handleEvent(c, arguments) })
 	return errors.Join(
-		c.transport.On("packet", func(arguments ...any) {
-			c.countInboundPacket(arguments[0].(*packet.Packet))
-			s.presence.markSeen(c)
-		}),
-		c.transport.On("packetCreate", func(arguments ...any) {
-			c.countOutboundPacket(arguments[0].(*packet.Packet))
-		}),
-		c.transport.On("flush", func(...any) { c.outboundBytes.Store(0) }),
-		c.transport.On("close", func(arguments ...any) {
+		c.On("packet", func(...any) { s.presence.markSeen(c) }),
+		c.On("close", func(arguments ...any) {
 			s.hub.removeConnection(c)
 			// The peer closed it, so its silence starts now.
 			if arguments[0] == "transport close" {
@@ -88,6 +81,7 @@ func (s *Server) handleConnection(arguments ...any) {
 		client.Disconnect(false)
 		return
 	}
+	c.countHandledPacket()
 	c.isReady.Store(true)
 	s.presence.markConnected(c)
 	if err := client.Emit("connection.ready"); err != nil {

@@ -60,6 +60,21 @@ func TestScreenStaysOnlineAfterACleanClose(t *testing.T) {
 	require.Equal(t, "internet", f.getLink(t, screen.ID))
 }
 
+func TestScreenWhosePacketsVanishGoesOfflineWhileItsSocketIsOpen(t *testing.T) {
+	f := newFixture(t)
+	screen := f.createSilentScreen(t, getInstantAgo(time.Minute))
+	f.operator.WaitForScreenStatus(t, screen.ID, isOffline)
+	silentSocket, err := sockettest.DialRaw(f.URL, screen.Token)
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, silentSocket.Close()) })
+	f.operator.WaitForScreenStatus(t, screen.ID, isOnline)
+
+	lastSeenAt := getInstantAgo(16 * time.Second)
+	f.Exec(t, `UPDATE screens SET last_seen = $1`, lastSeenAt)
+
+	require.Equal(t, lastSeenAt, f.operator.WaitForScreenStatus(t, screen.ID, isOffline).LastSeenAt)
+}
+
 func TestOfflineScreenComesOnlineWhenItConnects(t *testing.T) {
 	f := newFixture(t)
 	screen := f.createSilentScreen(t, getInstantAgo(time.Minute))

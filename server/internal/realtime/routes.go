@@ -66,7 +66,7 @@ func bindPayload[Payload any](handle func(context.Context, *connection, Payload)
 // library calls it serially for each socket, with the event's name, its
 // arguments and, if the client asked for one, the acknowledgement callback.
 func (s *Server) handleEvent(c *connection, arguments []any) {
-	defer c.countHandledEvent()
+	defer c.countHandledPacket()
 	if !c.isOpen() {
 		return
 	}

@@ -4,6 +4,7 @@ package realtime
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"net/http"
 	"sync"
@@ -51,6 +52,8 @@ type Server struct {
 	hub      *hub
 	presence *presenceTracker
 	statuses *statusEmitter
+	// transports maps each open Engine.IO id to its *transport.
+	transports sync.Map
 
 	// requestLock is read-locked by each running handshake and event handler.
 	// Shutdown write-locks it, which waits for those and refuses later ones.
@@ -76,14 +79,14 @@ func Start(ctx context.Context, dependencies Dependencies) (*Server, error) {
 		return nil, err
 	}
 	s.socketIO.Use(s.handleHandshake)
-	if err := s.socketIO.On("connection", s.handleConnection); err != nil {
+	s.handler = s.socketIO.ServeHandler(nil)
+	if err := errors.Join(s.socketIO.Engine().On("connection", s.handleTransport), s.socketIO.On("connection", s.handleConnection)); err != nil {
 		return nil, err
 	}
 	listener, err := broadcast.Listen(ctx, store.Pool().Config().ConnConfig, logger)
 	if err != nil {
 		return nil, err
 	}
-	s.handler = s.socketIO.ServeHandler(nil)
 
 	workerCtx, stopWorkers := context.WithCancel(context.WithoutCancel(ctx))
 	s.stopWorkers = stopWorkers

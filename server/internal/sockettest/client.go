@@ -45,15 +45,24 @@ type Client struct {
 	lastPacketID     int
 }
 
-// DialRaw completes the handshake and returns the WebSocket with nothing reading
-// it. serverURL is http://host:port. A refusal is a *HandshakeError.
-func DialRaw(serverURL, token string) (*websocket.Conn, error) {
+// DialWebSocket opens the WebSocket and sends nothing. serverURL is http://host:port.
+func DialWebSocket(serverURL string) (*websocket.Conn, error) {
 	url := "ws" + strings.TrimPrefix(serverURL, "http") + "/socket.io/?EIO=4&transport=websocket"
 	connection, response, err := (&websocket.Dialer{HandshakeTimeout: Timeout}).Dial(url, nil)
 	if err != nil {
 		return nil, err
 	}
-	if err := errors.Join(response.Body.Close(), performHandshake(connection, token)); err != nil {
+	return connection, response.Body.Close()
+}
+
+// DialRaw completes the handshake and returns the WebSocket with nothing reading
+// it. A refusal is a *HandshakeError.
+func DialRaw(serverURL, token string) (*websocket.Conn, error) {
+	connection, err := DialWebSocket(serverURL)
+	if err != nil {
+		return nil, err
+	}
+	if err := performHandshake(connection, token); err != nil {
 		return nil, errors.Join(err, connection.Close())
 	}
 	return connection, nil
