@@ -103,6 +103,20 @@ func TestTheSheetNamedForTheShowDayIsRead(t *testing.T) {
 	assert.Contains(t, preview.Notices[0], `Only the sheet "Friday" was read, out of "Thursday", "Friday".`)
 }
 
+func TestWorkbookRowsStayAlignedAfterRepeatedTimesAndGaps(t *testing.T) {
+	buildRow := func(artist string, start float64) []any {
+		return []any{artist, formattedCell{start, "hh:mm"}, 30}
+	}
+	workbook := buildWorkbook(t, sheet{"Lineup", [][]any{
+		{"Artist", "Start", "Length"}, buildRow("A", 0.75), buildRow("B", 0.75), nil, nil,
+		{"C", formattedCell{21.3, "0.00"}, 45}, buildRow("D", 0.75), buildRow("E", 0.5),
+	}})
+
+	assert.Equal(t, []string{
+		"A, Main, Fri 18:00, 30", "B, Main, Fri 18:00, 30", "C, Main, Fri 21:30, 45", "D, Main, Fri 18:00, 30", "E, Main, Fri 12:00, 30",
+	}, formatRows(previewText(t, createSnapshot("Main"), workbook)))
+}
+
 func buildZipOfSpaces(t *testing.T, byteCount int) string {
 	var buffer bytes.Buffer
 	archive := zip.NewWriter(&buffer)

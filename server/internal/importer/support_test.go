@@ -119,6 +119,9 @@ func buildWorkbook(t testing.TB, sheets ...sheet) string {
 		writer, err := file.NewStreamWriter(sheet.name)
 		require.NoError(t, err)
 		for rowIndex, cells := range sheet.rows {
+			if cells == nil {
+				continue // Excel writes no element for an empty row.
+			}
 			for index, cell := range cells {
 				if formatted, isFormatted := cell.(formattedCell); isFormatted {
 					styleID, err := file.NewStyle(&excelize.Style{CustomNumFmt: &formatted.format})

@@ -5,23 +5,13 @@ import (
 	"cmp"
 	"errors"
 	"fmt"
-	"math"
-	"strconv"
-	"strings"
-	"time"
 
 	"github.com/xuri/excelize/v2"
 
 	"setcall/server/internal/apierror"
 )
 
-const (
-	maxSheetCount = 100
-	// A spreadsheet stores times as days. Smaller values are times of day or
-	// durations, and larger ones are dates.
-	minDateSerial = 10_000
-	maxDateSerial = 100_000
-)
+const maxSheetCount = 100
 
 type workbookReader struct {
 	file       *excelize.File
@@ -116,18 +106,20 @@ func (r *workbookReader) readRecords(sheetName string, maxCount int) (records []
 	}
 	defer func() { err = errors.Join(err, storedRows.Close(), displayedRows.Close()) }()
 
+	formatter := numberFormatter{isDate1904: r.isDate1904, texts: map[numberKey]string{}}
 	for lineNumber := 1; len(records) < maxCount && storedRows.Next() && displayedRows.Next(); lineNumber++ {
-		storedCells, storedErr := storedRows.Columns(excelize.Options{RawCellValue: true})
-		cells, displayedErr := displayedRows.Columns()
-		if storedErr != nil || displayedErr != nil || lineNumber > excelize.TotalRows {
+		cells, err := storedRows.Columns(excelize.Options{RawCellValue: true})
+		if err != nil || lineNumber > excelize.TotalRows {
 			return nil, errFileFormat
 		}
-		if r.cellCount += len(storedCells); r.cellCount > maxCellCount {
+		if r.cellCount += len(cells); r.cellCount > maxCellCount {
 			return nil, errTooManyCells
 		}
-		for index := range min(len(cells), len(storedCells)) {
-			cells[index] = r.formatCell(storedCells[index], cells[index])
-			r.textBytes += len(cells[index])
+		if err := formatter.formatRow(cells, displayedRows); err != nil {
+			return nil, errFileFormat
+		}
+		for _, cell := range cells {
+			r.textBytes += len(cell)
 		}
 		if r.textBytes > maxExpandedBytes {
 			return nil, errWorkbookTooLarge
@@ -138,34 +130,4 @@ func (r *workbookReader) readRecords(sheetName string, maxCount int) (records []
 		return nil, errFileFormat
 	}
 	return records, nil
-}
-
-// formatCell rewrites date and time cells in a form that does not depend on the
-// author's locale.
-func (r *workbookReader) formatCell(storedValue, displayedValue string) string {
-	serial, err := strconv.ParseFloat(storedValue, 64)
-	if _, displayedErr := strconv.ParseFloat(displayedValue, 64); err != nil || displayedErr == nil {
-		return displayedValue
-	}
-	switch {
-	case serial >= minDateSerial && serial < maxDateSerial:
-		value := convertDateSerial(serial, r.isDate1904)
-		if serial == math.Trunc(serial) && !strings.Contains(displayedValue, ":") {
-			return value.Format(time.DateOnly)
-		}
-		return value.Format(time.DateTime)
-	case serial >= 0 && serial < minDateSerial && strings.ContainsAny(displayedValue, ":/-"):
-		return formatHoursAndMinutes(int(math.Round(serial * secondsPerDay)))
-	default:
-		return displayedValue
-	}
-}
-
-// convertDateSerial rounds to seconds, because a serial is a binary fraction.
-func convertDateSerial(serial float64, isDate1904 bool) time.Time {
-	epoch := time.Date(1899, time.December, 30, 0, 0, 0, 0, time.UTC)
-	if isDate1904 {
-		epoch = time.Date(1904, time.January, 1, 0, 0, 0, 0, time.UTC)
-	}
-	return epoch.Add(time.Duration(math.Round(serial*secondsPerDay)) * time.Second)
 }
