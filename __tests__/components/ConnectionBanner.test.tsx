@@ -2,12 +2,8 @@ import { act, screen } from "@testing-library/react-native";
 
 import { ConnectionBanner } from "../../src/components/ConnectionBanner";
 import { TwoTapButton } from "../../src/components/TwoTapButton";
-import {
-  buildSet,
-  buildSetCommand,
-  buildSnapshot,
-  buildStage,
-} from "../support/builders";
+import { createSetDraft } from "../../src/models/setDrafts";
+import { buildSet, buildSnapshot, buildStage } from "../support/builders";
 import { getButton } from "../support/controlSteps";
 import { advanceTime, renderWithProviders } from "../support/renderApp";
 
@@ -32,7 +28,7 @@ test("offline, the banner counts the queued actions", async () => {
 
   await act(async () => {
     uplink.cut();
-    await services.sync.sendAction(buildSetCommand(stage.sets[0]!, "start"));
+    await services.sync.sendAction(createSetDraft(stage.sets[0]!, "start"));
   });
 
   expect(getButton(/No internet/)).toHaveTextContent(/1 queued/);

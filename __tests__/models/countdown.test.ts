@@ -8,9 +8,9 @@ import {
   getSetState,
 } from "../../src/models/countdown";
 import type { Stage, StageSet } from "../../src/models/protocol";
+import { createSetDraft } from "../../src/models/setDrafts";
 import {
   buildSet,
-  buildSetCommand,
   buildStage,
   getInstant,
   getTimeMs,
@@ -65,7 +65,7 @@ test("overrun is derived from time, with the set unchanged", () => {
 
 test("at −3:00, +1 gives −2:00 in overrun and +5 then gives 3:00 running", () => {
   function extendSet(stage: Stage, seconds: number): Stage {
-    const { payload } = buildSetCommand(stage.sets[0]!, "extend", { seconds });
+    const { payload } = createSetDraft(stage.sets[0]!, "extend", { seconds });
     const result = applySetCommand(stage, {
       ...payload,
       actionId: "extend",

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { createSetDraft } from "../../src/models/setDrafts";
 import {
   buildEmergency,
   buildSet,
-  buildSetCommand,
   buildSnapshot,
   buildStage,
 } from "../support/builders";
@@ -109,7 +109,7 @@ describe("with two pending sets on the Order tab", () => {
     const { server, uplink, user } = await openFirstSet();
     await act(() => uplink.cut());
     await pressTwice(user, "Skip");
-    server.sendAction(buildSetCommand(stage.sets[0]!, "start"));
+    server.sendAction(createSetDraft(stage.sets[0]!, "start"));
 
     await act(() => uplink.restore());
     await advanceTime(5000);

@@ -184,22 +184,3 @@ export function buildAction(
     nowMs: getTimeMs(localTime),
   });
 }
-
-type SetCommandDraft = Extract<ActionDraft, { name: "set.command" }>;
-
-export function buildSetCommand(
-  set: StageSet,
-  command: SetCommandDraft["payload"]["command"],
-  fields: Partial<SetCommandDraft["payload"]> = {},
-): SetCommandDraft {
-  return {
-    name: "set.command",
-    payload: {
-      stageId: set.stageId,
-      setId: set.id,
-      version: set.version,
-      command,
-      ...fields,
-    },
-  };
-}

@@ -6,13 +6,14 @@ import {
   reorderPendingSets,
 } from "../../src/models/orderDrafts";
 import type { SetCommand, Stage } from "../../src/models/protocol";
+import { createSetDraft } from "../../src/models/setDrafts";
 import type { ShowState } from "../../src/models/ShowState";
 import {
   findLiveSet,
   findNextSet,
   isPending,
 } from "../../src/models/stageSets";
-import { buildSetCommand, getInstant, SHOW_ID } from "./builders";
+import { getInstant, SHOW_ID } from "./builders";
 
 export type Random = ReturnType<typeof createRandom>;
 
@@ -77,10 +78,10 @@ function createSetDraft(random: Random, stage: Stage): ActionDraft {
     };
   }
   const anySet = random.pickItem(stage.sets);
-  if (command === "edit") return buildSetCommand(anySet, command, fields);
+  if (command === "edit") return createSetDraft(anySet, command, fields);
   if (["delete", "skip", "reset"].includes(command))
-    return buildSetCommand(anySet, command);
-  return buildSetCommand(liveSet ?? nextSet ?? anySet, command, {
+    return createSetDraft(anySet, command);
+  return createSetDraft(liveSet ?? nextSet ?? anySet, command, {
     ...(command === "extend" && { seconds: 60 }),
     ...(command === "changeover" && { nextSetId: nextSet?.id ?? null }),
   });

@@ -11,7 +11,8 @@ import {
 } from "../../../src/core/state/show";
 import { createMoveDraft } from "../../../src/models/orderDrafts";
 import type { SetCommand } from "../../../src/models/protocol";
-import { buildSetCommand, MEMBER, SHOW_ID } from "../../support/builders";
+import { createSetDraft } from "../../../src/models/setDrafts";
+import { MEMBER, SHOW_ID } from "../../support/builders";
 import type { TestDevice } from "../../support/createTestDevice";
 import {
   advanceTime,
@@ -54,7 +55,7 @@ async function sendCommand(
   setIndex = 0,
 ) {
   await device.services.sync.sendAction(
-    buildSetCommand(getDrawnSet(device, setIndex), command),
+    createSetDraft(getDrawnSet(device, setIndex), command),
   );
   await advanceTime(DELIVERY_MS);
 }
@@ -154,7 +155,7 @@ test("a screen relaunched with no link keeps the operator's pending actions", as
 
 test("an older stage never replaces a newer one", async () => {
   cutUplinks(operator);
-  show.server.sendAction(buildSetCommand(show.getServerSet(), "start"));
+  show.server.sendAction(createSetDraft(show.getServerSet(), "start"));
   await operator.relaunch();
   await advanceTime(LINK_SETUP_MS);
   expect(getDrawnSet(monitor).state).toBe("running");

@@ -5,12 +5,8 @@ import {
 } from "../../../src/core/state/queue";
 import { emergenciesAtom } from "../../../src/core/state/show";
 import type { SetCommand } from "../../../src/models/protocol";
-import {
-  buildSetCommand,
-  getInstant,
-  MEMBER,
-  SHOW_ID,
-} from "../../support/builders";
+import { createSetDraft } from "../../../src/models/setDrafts";
+import { getInstant, MEMBER, SHOW_ID } from "../../support/builders";
 import type { TestDevice } from "../../support/createTestDevice";
 import {
   advanceTime,
@@ -47,7 +43,7 @@ function sendCommand(
   setIndex = 0,
 ) {
   return operator.services.sync.sendAction(
-    buildSetCommand(getDrawnSet(operator, setIndex), command, fields),
+    createSetDraft(getDrawnSet(operator, setIndex), command, fields),
   );
 }
 
@@ -58,7 +54,7 @@ async function reconnect() {
 
 function editAsAnotherOperator() {
   show.server.sendAction(
-    buildSetCommand(show.getServerSet(), "edit", {
+    createSetDraft(show.getServerSet(), "edit", {
       plannedStart: getInstant("20:15"),
     }),
   );
@@ -175,7 +171,7 @@ test("applying a dropped start again keeps its original time", async () => {
 test("a dropped action that still cannot apply stays in its notice", async () => {
   operator.uplink.cut();
   await sendCommand("start");
-  show.server.sendAction(buildSetCommand(show.getServerSet(), "skip"));
+  show.server.sendAction(createSetDraft(show.getServerSet(), "skip"));
   await reconnect();
   await operator.services.sync.applyDroppedAgain(
     operator.read(droppedNoticesAtom)[0]!.id,
@@ -187,7 +183,7 @@ test("a dropped action that still cannot apply stays in its notice", async () =>
 
 test("a caller that waits for the server gets the refusal in place of a notice", async () => {
   const result = operator.services.sync.sendAction(
-    buildSetCommand(getDrawnSet(operator), "start"),
+    createSetDraft(getDrawnSet(operator), "start"),
     { waitForServer: true },
   );
   await Promise.resolve();

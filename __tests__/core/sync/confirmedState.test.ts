@@ -6,9 +6,9 @@ import {
   showAtom,
   stagesAtom,
 } from "../../../src/core/state/show";
+import { createSetDraft } from "../../../src/models/setDrafts";
 import {
   buildScreen,
-  buildSetCommand,
   buildShow,
   buildSnapshot,
   SHOW_ID,
@@ -36,14 +36,14 @@ function broadcastEmptyOrder(revision: number) {
 }
 
 test("another operator's action is drawn", async () => {
-  show.server.sendAction(buildSetCommand(show.getServerSet(), "start"));
+  show.server.sendAction(createSetDraft(show.getServerSet(), "start"));
   await advanceTime();
   expect(getDrawnSet(operator).state).toBe("running");
 });
 
 test("an event leaves the other stages' objects as they are", async () => {
   const otherStage = operator.read(stagesAtom)[1];
-  show.server.sendAction(buildSetCommand(show.getServerSet(), "start"));
+  show.server.sendAction(createSetDraft(show.getServerSet(), "start"));
   await advanceTime();
   expect(operator.read(stagesAtom)[1]).toBe(otherStage);
 });
@@ -66,13 +66,13 @@ test("an event that overtakes a snapshot is applied after it", async () => {
   operator.uplink.latencyMs = 100;
   await operator.relaunch();
   await advanceTime(950);
-  show.server.sendAction(buildSetCommand(show.getServerSet(), "start"));
+  show.server.sendAction(createSetDraft(show.getServerSet(), "start"));
   await advanceTime(1000);
   expect(getDrawnSet(operator).state).toBe("running");
 });
 
 test("a server restored from a backup replaces newer revisions", async () => {
-  show.server.sendAction(buildSetCommand(show.getServerSet(), "start"));
+  show.server.sendAction(createSetDraft(show.getServerSet(), "start"));
   await advanceTime();
   show.server.putShow(buildSnapshot({ stages: [show.stage] }));
   await advanceTime();

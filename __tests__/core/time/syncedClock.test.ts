@@ -4,7 +4,7 @@ import {
   getRemainingSeconds,
   getSetCountdown,
 } from "../../../src/models/countdown";
-import { buildSetCommand } from "../../support/builders";
+import { createSetDraft } from "../../../src/models/setDrafts";
 import type { TestDevice } from "../../support/createTestDevice";
 import {
   advanceTime,
@@ -30,7 +30,7 @@ test("a monitor 90 s ahead and a phone 40 s behind both read 29:50 ten seconds i
   const monitor = await show.openScreen({}, skewClock(90_000));
   const phone = await show.openOperator("Ana", skewClock(-40_000));
   await phone.services.sync.sendAction(
-    buildSetCommand(getDrawnSet(phone), "start"),
+    createSetDraft(getDrawnSet(phone), "start"),
   );
   await advanceTime(10_000);
   expect([readCountdown(monitor), readCountdown(phone)]).toEqual([

@@ -1,11 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
 
 import type { Cue, PairedScreen, Stage } from "../../../src/models/protocol";
+import { createSetDraft } from "../../../src/models/setDrafts";
 import {
   buildCue,
   buildScreen,
   buildSet,
-  buildSetCommand,
   buildSnapshot,
   buildStage,
   getInstant,
@@ -96,7 +96,7 @@ it("addresses a text cue to no set between sets", async () => {
 it("disarms when the live set changes", async () => {
   const { server, stage, user } = await renderSheet();
   await user.press(screen.getByRole("button", { name: "Final song" }));
-  server.sendAction(buildSetCommand(stage.sets[0]!, "end"));
+  server.sendAction(createSetDraft(stage.sets[0]!, "end"));
   await advanceTime();
   expect(screen.queryByText("Tap again")).toBeNull();
 });

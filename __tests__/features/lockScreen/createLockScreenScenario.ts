@@ -5,9 +5,9 @@ import {
 import { stagesAtom } from "../../../src/core/state/show";
 import { startLockScreenController } from "../../../src/features/lockScreen/startLockScreenController";
 import type { LocalTimer } from "../../../src/models/LocalTimer";
+import { createSetDraft } from "../../../src/models/setDrafts";
 import {
   buildSet,
-  buildSetCommand,
   buildSnapshot,
   buildStage,
   getInstant,
@@ -40,11 +40,11 @@ export async function createLockScreenScenario(stageNames = ["Main Stage"]) {
 
   /** Builds a command for the first stage's set at `setIndex`, as the device draws it. */
   const buildCommand = (
-    command: Parameters<typeof buildSetCommand>[1],
-    fields: Parameters<typeof buildSetCommand>[2] = {},
+    command: Parameters<typeof createSetDraft>[1],
+    fields: Parameters<typeof createSetDraft>[2] = {},
     setIndex = 0,
   ) =>
-    buildSetCommand(
+    createSetDraft(
       device.read(stagesAtom)[0]!.sets[setIndex]!,
       command,
       fields,

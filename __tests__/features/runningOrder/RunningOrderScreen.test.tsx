@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { Stage, StageSet } from "../../../src/models/protocol";
+import { createSetDraft } from "../../../src/models/setDrafts";
 import {
   buildSet,
-  buildSetCommand,
   buildSnapshot,
   buildStage,
   getInstant,
@@ -51,7 +51,7 @@ async function renderOrder(
     sendOtherCommand: (command: "edit" | "delete", fields = {}) =>
       act(async () => {
         device.server.sendAction(
-          buildSetCommand(stage.sets[1]!, command, fields),
+          createSetDraft(stage.sets[1]!, command, fields),
         );
         await jest.advanceTimersByTimeAsync(0);
       }),

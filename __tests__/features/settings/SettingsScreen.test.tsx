@@ -4,9 +4,9 @@ import { version } from "../../../package.json";
 import { isLocalFallbackEnabledAtom } from "../../../src/core/state/preferences";
 import { sessionAtom } from "../../../src/core/state/session";
 import { SettingsScreen } from "../../../src/features/settings/screens/SettingsScreen";
+import { createSetDraft } from "../../../src/models/setDrafts";
 import {
   buildSet,
-  buildSetCommand,
   buildSnapshot,
   buildStage,
   MEMBER,
@@ -41,7 +41,7 @@ async function signOutWithQueue() {
   await act(async () => {
     settings.uplink.cut();
     await settings.services.sync.sendAction(
-      buildSetCommand(stage.sets[0]!, "start"),
+      createSetDraft(stage.sets[0]!, "start"),
     );
   });
   await settings.pressControl("Sign out");
