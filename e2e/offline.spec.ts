@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { getButton, tapTwice } from "./support/controlSteps";
+import { getButton, openTab, tapTwice } from "./support/controlSteps";
 import { expect, test } from "./support/fixtures";
 
 const getQueueBanner = (page: Page) =>
@@ -66,4 +66,30 @@ test("a set started offline survives another operator's edit through Apply again
   expect(Date.parse((await api.getSet(set)).startedAt!)).toBeLessThan(
     restoredAtMs,
   );
+});
+
+test("acceptance 7: with the uplink cut, Pause reaches the monitor and Screens shows the link as local", async ({
+  api,
+  openOperator,
+  openScreen,
+}) => {
+  const { showId, stageId } = await api.createShow();
+  await api.startSet(await api.createSet(stageId));
+  const monitor = await openScreen({ stageId, hasLocalLink: true });
+  const operator = await openOperator({ showId, hasLocalLink: true });
+  await expect(getButton(operator.page, "Pause")).toBeVisible();
+  await expect(monitor.page.getByRole("timer")).toBeVisible();
+
+  operator.uplink.cut();
+  monitor.uplink.cut();
+  await expect(getQueueBanner(operator.page)).toContainText(
+    "1 screen on the local link",
+  );
+  await tapTwice(operator.page, "Pause");
+
+  await expect(monitor.page.getByText("Paused")).toBeVisible({ timeout: 1000 });
+  await openTab(operator.page, "Screens");
+  await expect(
+    operator.page.getByRole("button", { name: "Wedge monitor" }),
+  ).toContainText("Local");
 });

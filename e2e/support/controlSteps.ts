@@ -12,3 +12,7 @@ export function getField(scope: Page | Locator, name: string): Locator {
 export function tapTwice(scope: Page | Locator, name: string): Promise<void> {
   return getButton(scope, name).dblclick();
 }
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole("tab", { name }).click();
+}

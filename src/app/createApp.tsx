@@ -3,6 +3,7 @@ import type { ComponentType } from "react";
 import { ErrorBoundary } from "../components/ErrorBoundary";
 import type { DeviceAdapters } from "../core/adapters/DeviceAdapters";
 import { createAppServices } from "../core/createAppServices";
+import { startTeamAlerts } from "../features/alerts/startTeamAlerts";
 import { startFreeTimerAlarm } from "../features/freeTimer/startFreeTimerAlarm";
 import { startLockScreenController } from "../features/lockScreen/startLockScreenController";
 import { AppNavigation } from "../navigation/AppNavigation";
@@ -13,6 +14,7 @@ export function createApp(adapters: DeviceAdapters): ComponentType {
   const services = createAppServices(adapters);
   startFreeTimerAlarm(services);
   startLockScreenController(services);
+  startTeamAlerts(services);
   services.start().catch(console.error);
 
   return function App() {

@@ -4,11 +4,12 @@ import {
 } from "@react-navigation/bottom-tabs";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { ErrorBoundary } from "../components/ErrorBoundary";
 import { openShowIdAtom } from "../core/state/show";
 import { useHeldEmergencyPrompt } from "../features/actionQueue/hooks/useHeldEmergencyPrompt";
+import { EmergencyScreen } from "../features/emergency/screens/EmergencyScreen";
+import { PairedScreensScreen } from "../features/pairedScreens/screens/PairedScreensScreen";
 import { RunScreen } from "../features/run/screens/RunScreen";
 import { RunningOrderScreen } from "../features/runningOrder/screens/RunningOrderScreen";
 import { ShowsScreen } from "../features/shows/screens/ShowsScreen";
@@ -41,8 +42,8 @@ export function MemberTabs() {
       <Tab.Screen name="Shows" component={ShowsScreen} />
       <Tab.Screen name="Run" component={RunScreen} />
       <Tab.Screen name="Order" component={RunningOrderScreen} />
-      <Tab.Screen name="Screens" component={View} />
-      <Tab.Screen name="Emergency" component={View} />
+      <Tab.Screen name="Screens" component={PairedScreensScreen} />
+      <Tab.Screen name="Emergency" component={EmergencyScreen} />
     </Tab.Navigator>
   );
 }

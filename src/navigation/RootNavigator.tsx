@@ -4,7 +4,6 @@ import {
 } from "@react-navigation/native-stack";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { useAppTheme } from "../app/theme";
 import { sessionAtom } from "../core/state/session";
@@ -17,7 +16,11 @@ import { DisplayScreen } from "../features/display/screens/DisplayScreen";
 import { EnterPairCodeScreen } from "../features/display/screens/EnterPairCodeScreen";
 import { UnpairedScreen } from "../features/display/screens/UnpairedScreen";
 import { FreeTimerScreen } from "../features/freeTimer/screens/FreeTimerScreen";
+import { HelpInboxScreen } from "../features/help/screens/HelpInboxScreen";
 import { ImportOrderScreen } from "../features/importer/screens/ImportOrderScreen";
+import { MoveScreensScreen } from "../features/pairedScreens/screens/MoveScreensScreen";
+import { PairScreenScreen } from "../features/pairedScreens/screens/PairScreenScreen";
+import { ScreenDetailsScreen } from "../features/pairedScreens/screens/ScreenDetailsScreen";
 import { ActivityScreen } from "../features/report/screens/ActivityScreen";
 import { ReportScreen } from "../features/report/screens/ReportScreen";
 import { AdjustTimeScreen } from "../features/run/screens/AdjustTimeScreen";
@@ -98,7 +101,9 @@ export function RootNavigator({ sessionKind }: Props) {
             component={CueSheetScreen}
             options={SHEET_OPTIONS}
           />
-          <Stack.Screen name="HelpInbox" component={View} />
+          <Stack.Screen name="HelpInbox" component={HelpInboxScreen} />
+          <Stack.Screen name="PairScreen" component={PairScreenScreen} />
+          <Stack.Screen name="ScreenDetails" component={ScreenDetailsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="ImportOrder" component={ImportOrderScreen} />
@@ -109,6 +114,7 @@ export function RootNavigator({ sessionKind }: Props) {
           <Stack.Group screenOptions={SHEET_OPTIONS}>
             <Stack.Screen name="AdjustTime" component={AdjustTimeScreen} />
             <Stack.Screen name="HoldShow" component={HoldShowScreen} />
+            <Stack.Screen name="MoveScreens" component={MoveScreensScreen} />
             <Stack.Screen name="ShowMenu" component={ShowMenuScreen} />
             <Stack.Screen
               name="DuplicateShow"

@@ -31,6 +31,9 @@ type MemberParamList = {
   ActionQueue: undefined;
   AdjustTime: { stageId: string; setId: string };
   HoldShow: undefined;
+  MoveScreens: undefined;
+  PairScreen: undefined;
+  ScreenDetails: { screenId: string };
   CueSheet: { stageId: string };
   HelpInbox: undefined;
   Settings: undefined;

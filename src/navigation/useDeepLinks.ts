@@ -1,6 +1,8 @@
 import type { NavigationContainerRef } from "@react-navigation/native";
 import { useEffect } from "react";
 
+import { urlRequestAtom } from "../atoms/urlRequestAtom";
+import { combineSubscriptions } from "../core/adapters/subscription";
 import { runInBackground } from "../core/logError";
 import { useAppServices } from "../hooks/useAppServices";
 import { parseDeepLink } from "./deepLinks";
@@ -11,7 +13,10 @@ export function useDeepLinks(
   navigation: NavigationContainerRef<RootStackParamList>,
   isReady: boolean,
 ) {
-  const { deepLinks } = useAppServices().adapters;
+  const {
+    adapters: { deepLinks },
+    store,
+  } = useAppServices();
   useEffect(() => {
     if (!isReady) {
       return;
@@ -29,6 +34,9 @@ export function useDeepLinks(
       "Opening the launch link",
       deepLinks.getInitialUrl().then(openUrl),
     );
-    return deepLinks.subscribe(openUrl);
-  }, [deepLinks, isReady, navigation]);
+    return combineSubscriptions(
+      deepLinks.subscribe(openUrl),
+      store.sub(urlRequestAtom, () => openUrl(store.get(urlRequestAtom).url)),
+    );
+  }, [deepLinks, isReady, navigation, store]);
 }

@@ -8,7 +8,7 @@ import { CountdownText } from "../../../components/CountdownText";
 import { getSetCountdown } from "../../../models/countdown";
 import type { Show, Stage, StageSet } from "../../../models/protocol";
 import { isLive } from "../../../models/stageSets";
-import type { ControlLayout } from "../hooks/useGridLayout";
+import type { ControlLayout } from "../services/controlLayout";
 import { CueButton } from "./CueButton";
 import { LiveControls } from "./LiveControls";
 import { LiveTiming } from "./LiveTiming";

@@ -7,7 +7,7 @@ import { Button } from "../../../components/Button";
 import type { IconName } from "../../../components/Icon";
 import type { Show, Stage, StageSet } from "../../../models/protocol";
 import { findNextSet } from "../../../models/stageSets";
-import type { ControlLayout } from "../hooks/useGridLayout";
+import type { ControlLayout } from "../services/controlLayout";
 import { CueButton } from "./CueButton";
 import { ExtendButton } from "./ExtendButton";
 import { SetCommandButton } from "./SetCommandButton";

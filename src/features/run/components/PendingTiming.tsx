@@ -53,11 +53,10 @@ export function PendingTiming({ stage, set }: Props) {
   const isBehind = minutesBehind > 0 && minutesBehind <= MAX_MINUTES_BEHIND;
   return (
     <TimingLine>
-      <AppText tone="muted" numberOfLines={1} style={styles.plan}>
-        {t("timing.planned", { time: formatTime(set.plannedStart) })}
-        {isBehind && (
-          <AppText tone="warning">{` · ${t("timing.behind", { minutes: minutesBehind })}`}</AppText>
-        )}
+      <AppText tone={isBehind ? "warning" : "muted"}>
+        {isBehind
+          ? t("timing.behind", { minutes: minutesBehind })
+          : t("timing.planned", { time: formatTime(set.plannedStart) })}
       </AppText>
       {minutesBehind <= MAX_MINUTES_BEHIND && <DueInText stage={stage} />}
     </TimingLine>
@@ -65,6 +64,5 @@ export function PendingTiming({ stage, set }: Props) {
 }
 
 const styles = StyleSheet.create({
-  plan: { flexShrink: 1 },
   digits: { fontVariant: ["tabular-nums"] },
 });

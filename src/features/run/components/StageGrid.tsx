@@ -1,10 +1,10 @@
 import { useEffect, useRef } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, useWindowDimensions } from "react-native";
 
-import { spacing } from "../../../app/spacing";
+import { useCardGrid } from "../../../hooks/useCardGrid";
 import type { Show, Stage } from "../../../models/protocol";
-import { CARD_GAP, useGridLayout } from "../hooks/useGridLayout";
-import { LocalLinkPrompt } from "./LocalLinkPrompt";
+import { getControlLayout } from "../services/controlLayout";
+import { PermissionPrompt } from "./PermissionPrompt";
 import { StageCard } from "./StageCard";
 
 const INITIAL_ROW_COUNT = 3;
@@ -19,8 +19,10 @@ interface Props {
 }
 
 export function StageGrid({ show, stages, targetStageId, onTouch }: Props) {
-  const { columnCount, cardWidth, gridWidth, controlLayout } = useGridLayout(
-    stages.length,
+  const { cardWidth, columnCount, listProps } = useCardGrid(stages.length);
+  const controlLayout = getControlLayout(
+    cardWidth,
+    useWindowDimensions().fontScale,
   );
   const listRef = useRef<FlatList<Stage>>(null);
   const targetRowIndex = Math.floor(
@@ -39,11 +41,10 @@ export function StageGrid({ show, stages, targetStageId, onTouch }: Props) {
 
   return (
     <FlatList
-      // A FlatList cannot change its column count.
       key={columnCount}
       ref={listRef}
       data={stages}
-      numColumns={columnCount}
+      {...listProps}
       keyExtractor={({ id }) => id}
       initialNumToRender={Math.max(INITIAL_ROW_COUNT, targetRowIndex + 1)}
       renderItem={({ item }) => (
@@ -54,7 +55,7 @@ export function StageGrid({ show, stages, targetStageId, onTouch }: Props) {
           controlLayout={controlLayout}
         />
       )}
-      ListHeaderComponent={LocalLinkPrompt}
+      ListHeaderComponent={PermissionPrompt}
       // A row that is not measured yet is reached by an estimate first, and exactly once the content has grown.
       onScrollToIndexFailed={({ index, averageItemLength }) =>
         listRef.current?.scrollToOffset({
@@ -64,13 +65,6 @@ export function StageGrid({ show, stages, targetStageId, onTouch }: Props) {
       }
       onContentSizeChange={scrollToTarget}
       onTouchStart={onTouch}
-      columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
-      contentContainerStyle={[styles.content, { width: gridWidth }]}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { alignSelf: "center", paddingBottom: spacing.xs },
-  row: { gap: CARD_GAP },
-});

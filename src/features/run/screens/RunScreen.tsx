@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { IconButton } from "../../../components/IconButton";
 import { NoShowState } from "../../../components/NoShowState";
+import { PastShowScreensBanner } from "../../../components/PastShowScreensBanner";
 import { TabScreen } from "../../../components/TabScreen";
 import { showAtom, stagesAtom } from "../../../core/state/show";
 import { useKeepAwake } from "../../../hooks/useKeepAwake";
@@ -51,6 +52,7 @@ export function RunScreen({ navigation, route }: TabScreenProps<"Run">) {
         )
       }
     >
+      <PastShowScreensBanner />
       <StageGrid
         show={show}
         stages={stages}

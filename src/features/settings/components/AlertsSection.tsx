@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../../../components/ListRow";
 import { useLockScreenAvailability } from "../../../hooks/useLockScreenAvailability";
-import { useNotificationPermission } from "../hooks/useNotificationPermission";
+import { useNotificationPermission } from "../../../hooks/useNotificationPermission";
 import { AllowButton } from "./AllowButton";
 import { PermissionRemedy } from "./PermissionRemedy";
 import { PermissionRow } from "./PermissionRow";

@@ -5,7 +5,7 @@ import { SwitchRow } from "../../../components/SwitchRow";
 import { localLinkPermissionsAtom } from "../../../core/state/connection";
 import { isLocalFallbackEnabledAtom } from "../../../core/state/preferences";
 import { useAppServices } from "../../../hooks/useAppServices";
-import { useDeviceErrorHandler } from "../hooks/useDeviceErrorHandler";
+import { useDeviceErrorHandler } from "../../../hooks/useDeviceErrorHandler";
 import { AllowButton } from "./AllowButton";
 import { PermissionRemedy } from "./PermissionRemedy";
 import { PermissionRow } from "./PermissionRow";

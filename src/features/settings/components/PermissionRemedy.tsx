@@ -5,7 +5,7 @@ import { spacing } from "../../../app/spacing";
 import { Button } from "../../../components/Button";
 import { Notice } from "../../../components/Notice";
 import { useAppServices } from "../../../hooks/useAppServices";
-import { useDeviceErrorHandler } from "../hooks/useDeviceErrorHandler";
+import { useDeviceErrorHandler } from "../../../hooks/useDeviceErrorHandler";
 
 interface Props {
   warning: string;

@@ -6,7 +6,7 @@ import { ConfirmDialog } from "../../../components/ConfirmDialog";
 import { ListRow } from "../../../components/ListRow";
 import { pendingActionsAtom } from "../../../core/state/queue";
 import { useAppServices } from "../../../hooks/useAppServices";
-import { useDeviceErrorHandler } from "../hooks/useDeviceErrorHandler";
+import { useDeviceErrorHandler } from "../../../hooks/useDeviceErrorHandler";
 
 export function SignOutRow() {
   const { t } = useTranslation("settings");

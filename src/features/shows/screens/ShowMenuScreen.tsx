@@ -12,9 +12,9 @@ import { TwoTapButton } from "../../../components/TwoTapButton";
 import { getApiErrorMessage } from "../../../core/i18n/errorMessages";
 import { openShowIdAtom } from "../../../core/state/show";
 import { useAppServices } from "../../../hooks/useAppServices";
+import { useShows } from "../../../hooks/useShows";
 import { useToast } from "../../../hooks/useToast";
 import type { RootScreenProps } from "../../../navigation/types";
-import { useShows } from "../hooks/useShows";
 
 export function ShowMenuScreen({
   navigation,

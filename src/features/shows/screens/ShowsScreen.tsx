@@ -9,10 +9,10 @@ import { FloatingButton } from "../../../components/FloatingButton";
 import { LoadingState } from "../../../components/LoadingState";
 import { TabScreen } from "../../../components/TabScreen";
 import { showAtom } from "../../../core/state/show";
+import { useRefreshShows, useShows } from "../../../hooks/useShows";
 import { useToast } from "../../../hooks/useToast";
 import type { TabScreenProps } from "../../../navigation/types";
 import { ShowList } from "../components/ShowList";
-import { useRefreshShows, useShows } from "../hooks/useShows";
 
 export function ShowsScreen({ navigation }: TabScreenProps<"Shows">) {
   const { t } = useTranslation("shows");

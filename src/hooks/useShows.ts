@@ -1,9 +1,9 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 
-import { SHOWS_QUERY_KEY } from "../../../core/api/queryKeys";
-import { runInBackground } from "../../../core/logError";
-import { useAppServices } from "../../../hooks/useAppServices";
+import { SHOWS_QUERY_KEY } from "../core/api/queryKeys";
+import { runInBackground } from "../core/logError";
+import { useAppServices } from "./useAppServices";
 
 export function useShows() {
   const { api } = useAppServices();

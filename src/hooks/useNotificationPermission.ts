@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
-import type { PermissionStatus } from "../../../core/adapters/Notifications";
-import { useAppServices } from "../../../hooks/useAppServices";
+import type { PermissionStatus } from "../core/adapters/Notifications";
+import { useAppServices } from "./useAppServices";
 import { useDeviceErrorHandler } from "./useDeviceErrorHandler";
 
 /**

@@ -1,0 +1,116 @@
+import { randomUUID } from "node:crypto";
+
+import { getButton, getField, openTab, tapTwice } from "./support/controlSteps";
+import { expect, test } from "./support/fixtures";
+import type { ShowApi } from "./support/showApi";
+
+const MESSAGE = "Lightning nearby. Leave the stage.";
+
+function raiseEmergency(
+  api: ShowApi,
+  showId: string,
+  text = MESSAGE,
+  stageId: string | null = null,
+) {
+  return api.sendAction("emergency.raise", {
+    showId,
+    emergencyId: randomUUID(),
+    stageId,
+    text,
+  });
+}
+
+test("acceptance 6: an emergency to all stages shows on both monitors until it is cleared", async ({
+  api,
+  openOperator,
+  openScreen,
+}) => {
+  const { showId, stageIds } = await api.createShow({
+    stageNames: ["Main Stage", "Forest Tent"],
+  });
+  const monitors = [
+    await openScreen({ stageId: stageIds[0] }),
+    await openScreen({ stageId: stageIds[1] }),
+  ];
+  const { page } = await openOperator({ showId });
+  await openTab(page, "Emergency");
+
+  await page.getByRole("radio", { name: "All stages" }).click();
+  await getField(page, "Message").fill(MESSAGE);
+  await tapTwice(page, "Send to all stages");
+  await expect(page.getByText("On 2 of 2 screens")).toBeVisible();
+  for (const monitor of monitors) {
+    await monitor.relaunch();
+    await expect(monitor.page.getByRole("alert")).toContainText(MESSAGE);
+  }
+
+  await tapTwice(page, "Clear emergency");
+  for (const monitor of monitors)
+    await expect(monitor.page.getByRole("alert")).toBeHidden();
+  await expect(page.getByRole("list", { name: "Cleared" })).toContainText(
+    MESSAGE,
+  );
+});
+
+test("an emergency beats a blackout", async ({ api, openScreen }) => {
+  const { showId, stageId } = await api.createShow();
+  const monitor = await openScreen({ stageId });
+  await raiseEmergency(api, showId);
+  await api.sendAction("cue.send", { stageId, kind: "blackout" });
+  await monitor.relaunch();
+  await expect(monitor.page.getByRole("alert")).toContainText(MESSAGE);
+});
+
+test("an emergency survives kill -9 and reaches a board that is paired later", async ({
+  api,
+  openScreen,
+  server,
+}) => {
+  const { showId, stageId } = await api.createShow();
+  await raiseEmergency(api, showId);
+  await server.kill();
+  await server.start();
+  const board = await openScreen({ stageId, role: "board" });
+  await expect(board.page.getByRole("alert")).toContainText(MESSAGE);
+});
+
+test("an emergency stays when another is cleared", async ({
+  api,
+  openOperator,
+  openScreen,
+}) => {
+  const { showId, stageId } = await api.createShow();
+  await raiseEmergency(api, showId);
+  await raiseEmergency(api, showId, "Medic needed", stageId);
+  const monitor = await openScreen({ stageId });
+  const { page } = await openOperator({ showId });
+  await expect(monitor.page.getByText("Medic needed")).toBeVisible();
+  await openTab(page, "Emergency");
+
+  await tapTwice(
+    page.getByRole("region", { name: "Medic needed" }),
+    "Clear emergency",
+  );
+
+  await expect(monitor.page.getByText("Medic needed")).toBeHidden();
+  await expect(monitor.page.getByRole("alert")).toContainText(MESSAGE);
+});
+
+test("an operator with another show open is notified and sees the banner", async ({
+  api,
+  openOperator,
+}) => {
+  const { showId } = await api.createShow();
+  const otherShow = await api.createShow({ name: "Sunday" });
+  const { page } = await openOperator({ showId: otherShow.showId });
+  await expect(getButton(page, "Add set")).toBeVisible();
+
+  await raiseEmergency(api, showId);
+
+  await expect(
+    page.getByRole("button", { name: /Emergency active/ }),
+  ).toContainText(MESSAGE);
+  expect(
+    await page.evaluate(() => window.setcallAdapters.notifications.shown),
+  ).toMatchObject([{ kind: "emergency" }]);
+});
