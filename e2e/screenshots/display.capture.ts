@@ -191,9 +191,10 @@ test("pairing and leaving", async ({ api, openGuest, server }) => {
   await capture(page, "pair-code-wrong");
   await codeField.fill(code);
   await expect(page.getByRole("timer")).toBeVisible();
-  await openLeaveDialog(page);
-  await captureDisplay(page, "display-leave");
-  await page.getByRole("button", { name: "Stay" }).click();
+  await captureDisplay(page, "display-leave", async () => {
+    await page.reload();
+    await openLeaveDialog(page);
+  });
   await server.runQuery("UPDATE screens SET stage_id = NULL WHERE id = $1", [
     screenId,
   ]);

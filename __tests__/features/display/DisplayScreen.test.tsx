@@ -119,6 +119,14 @@ describe("leaving", () => {
     expect(screen.getByRole("button", { name: "Sign in" })).toBeOnTheScreen();
   });
 
+  it("dismisses an unanswered confirmation", async () => {
+    const { user } = await renderDisplay();
+    await user.longPress(getLeaveButton(), { duration: 1600 });
+    expect(screen.getByText("Leave Display Mode?")).toBeOnTheScreen();
+    await advanceTime(15_000);
+    expect(screen.queryByText("Leave Display Mode?")).toBeNull();
+  });
+
   it("dismisses its confirmation for a new emergency", async () => {
     const { raiseEmergency, user } = await renderDisplay();
     await user.longPress(getLeaveButton(), { duration: 1600 });

@@ -72,7 +72,7 @@ it("returns to the full duration on Reset", async () => {
 
 it("reopens the keypad on the previous duration", async () => {
   const { pressButtons } = await openTimer();
-  await pressButtons("3", "0", "Start", "Reset", "Change duration");
+  await pressButtons("3", "0", "Start", "Reset", "Edit time");
   expect(
     screen.getByLabelText("Duration: 0 hours, 0 minutes, 30 seconds"),
   ).toBeOnTheScreen();

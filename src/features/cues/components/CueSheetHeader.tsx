@@ -19,6 +19,8 @@ import { getStageMonitors, isScreenReachable } from "../../../models/receipts";
 
 /** How long the receipt of a Flash or a Clear stays, since neither remains in force. */
 const RECEIPT_DURATION_MS = 8000;
+/** The width of the receipt, the Close button and the paddings. */
+const RESERVED_WIDTH = 232;
 const MIN_PREVIEW_WIDTH = 120;
 const MAX_PREVIEW_WIDTH = 192;
 /** Below this height the header shrinks, to leave room for the keyboard. */
@@ -43,7 +45,7 @@ export function CueSheetHeader({ stage, latestCue }: Props) {
   const isShortWindow = height < SHORT_WINDOW_HEIGHT;
   const previewWidth = isShortWindow
     ? MIN_PREVIEW_WIDTH
-    : Math.min(width * 0.38, MAX_PREVIEW_WIDTH);
+    : Math.min(width - RESERVED_WIDTH, MAX_PREVIEW_WIDTH);
   const isLatestPending = useAtomValue(pendingActionsAtom).some(
     ({ payload }) => payload.actionId === latestCue?.id,
   );

@@ -10,6 +10,8 @@ import { useAppServices } from "../../../hooks/useAppServices";
 import { useToast } from "../../../hooks/useToast";
 
 const LONG_PRESS_DURATION_MS = 1500;
+/** An accidental long press must not leave the confirmation over the countdown. */
+const CONFIRMATION_TIMEOUT_MS = 15_000;
 
 interface Props {
   screenName: string;
@@ -40,6 +42,15 @@ export function LeaveGesture({
   };
 
   useEffect(() => setIsConfirming(false), [emergencyKey]);
+
+  useEffect(() => {
+    if (!isConfirming) return;
+    const timeout = setTimeout(
+      () => setIsConfirming(false),
+      CONFIRMATION_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [isConfirming]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener(

@@ -34,17 +34,7 @@ export function EnterPairCodeScreen() {
     mutationFn: (pairCode: string) => session.pairScreen(pairCode),
   });
   return (
-    <Screen
-      footer={
-        <Button
-          label={t("pair.submit")}
-          variant="primary"
-          isDisabled={!CODE_PATTERN.test(code)}
-          isLoading={pairing.isPending}
-          onPress={() => pairing.mutate(code)}
-        />
-      }
-    >
+    <Screen>
       <AppText role="heading" variant="headlineLarge">
         {t("pair.title")}
       </AppText>
@@ -61,6 +51,13 @@ export function EnterPairCodeScreen() {
           setCode(nextCode);
         }}
         onComplete={(completeCode) => pairing.mutate(completeCode)}
+      />
+      <Button
+        label={t("pair.submit")}
+        variant="primary"
+        isDisabled={!CODE_PATTERN.test(code)}
+        isLoading={pairing.isPending}
+        onPress={() => pairing.mutate(code)}
       />
     </Screen>
   );

@@ -15,9 +15,11 @@ import {
   type LocalTimer,
 } from "../../../models/LocalTimer";
 
-/** The digits' share of the view's height, and of its width in a tall window. */
-const DIGITS_HEIGHT_RATIO = 0.72;
-const DIGITS_WIDTH_RATIO = 0.26;
+/** The height of the progress bar, the caption and their gaps. */
+const RESERVED_HEIGHT = 80;
+const MAX_DIGITS_HEIGHT_PER_WIDTH = 0.26;
+/** From this view height the caption is larger, for a tablet read at a distance. */
+const LARGE_VIEW_HEIGHT = 560;
 
 interface Props {
   timer: LocalTimer;
@@ -51,15 +53,17 @@ export function TimerCountdown({ timer }: Props) {
         tone={tone}
         width={width}
         height={Math.min(
-          size.height * DIGITS_HEIGHT_RATIO,
-          width * DIGITS_WIDTH_RATIO,
+          size.height - RESERVED_HEIGHT,
+          width * MAX_DIGITS_HEIGHT_PER_WIDTH,
         )}
       />
       <CountdownProgress isDeviceClock countdown={countdown} tone={tone} />
       <AppText
         role="status"
         aria-live="polite"
-        variant="titleMedium"
+        variant={
+          size.height < LARGE_VIEW_HEIGHT ? "titleMedium" : "headlineSmall"
+        }
         maxFontSizeMultiplier={1.5}
         tone={tone ?? (phase === "normal" ? "muted" : phase)}
         style={styles.caption}
