@@ -152,3 +152,18 @@ test("a revoked session clears the organization's data from the device", async (
     await expect.poll(readStorage).not.toContain(storedText);
   }
 });
+
+test("a session outlives kill -9 of the server", async ({
+  api,
+  openOperator,
+  server,
+}) => {
+  const { page } = await openOperator();
+  await expect(page.getByText("No shows yet")).toBeVisible();
+
+  await server.kill();
+  await server.start();
+  await api.createShow({ name: "Harbour Lights" });
+
+  await expect(page.getByText("Harbour Lights")).toBeVisible();
+});
