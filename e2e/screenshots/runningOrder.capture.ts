@@ -10,7 +10,9 @@ test("running order", async ({ api, openOperator }) => {
   const { showId, stageId } = await api.createShow({ stageNames: STAGE_NAMES });
   const { page, uplink } = await openOperator({ showId });
   await openOrderTab(page);
-  await expect(page.getByText("No sets yet")).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: "No sets yet" }),
+  ).toBeVisible();
   await capture(page, "order-empty");
 
   const nowMs = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
@@ -56,7 +58,7 @@ test("running order", async ({ api, openOperator }) => {
   await capture(page, "order-edit-set");
   await page.getByRole("textbox", { name: "Duration" }).fill("50");
   await api.sendSetCommand(nextSet, "edit", { durationSeconds: 40 * 60 });
-  await expect(page.getByText("40 min")).toBeAttached();
+  await expect(page.getByText("40 min").first()).toBeAttached();
   await getButton(page, "Save").dblclick();
   await expect(page.getByText("Changed by another operator.")).toBeVisible();
   await capture(page, "order-conflict");
