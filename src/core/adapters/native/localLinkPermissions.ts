@@ -16,11 +16,11 @@ import { isLocalNetworkAuthorized } from "./wifi/zeroconf";
 
 /** On iOS the first use of an API is its prompt, so `probe` serves as both. */
 function createIosPermissionSource(
-  probe: () => Promise<boolean>,
+  probe: (mayPrompt: boolean) => Promise<boolean>,
 ): PermissionSource {
   return {
-    isGranted: async (hasPrompted) => hasPrompted && probe(),
-    prompt: probe,
+    isGranted: async (hasPrompted) => hasPrompted && probe(false),
+    prompt: () => probe(true),
   };
 }
 

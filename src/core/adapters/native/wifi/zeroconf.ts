@@ -6,8 +6,9 @@ import type { ServiceDiscovery } from "./createWifiTransport";
 /** Declared as `_setcall._tcp` under `NSBonjourServices` in Info.plist. */
 const serviceType = { type: "setcall", protocol: "tcp" };
 
-/** Long enough for the user to read and answer the iOS prompt. */
-const AUTHORIZATION_TIMEOUT_SECONDS = 20;
+/** iOS reveals a refusal only by this timeout, which must outlast an open prompt. */
+const PROMPT_TIMEOUT_SECONDS = 20;
+const STATUS_TIMEOUT_SECONDS = 2;
 
 export const zeroconfDiscovery: ServiceDiscovery = {
   async publish(screenId, port) {
@@ -45,12 +46,14 @@ export const zeroconfDiscovery: ServiceDiscovery = {
 };
 
 /** iOS only. The first call shows the Local Network prompt. */
-export async function isLocalNetworkAuthorized(): Promise<boolean> {
+export async function isLocalNetworkAuthorized(
+  mayPrompt: boolean,
+): Promise<boolean> {
   const zeroconf = new Zeroconf();
   zeroconf.removeDeviceListeners();
   const access = await zeroconf.checkLocalNetworkAccess({
     ...serviceType,
-    timeout: AUTHORIZATION_TIMEOUT_SECONDS,
+    timeout: mayPrompt ? PROMPT_TIMEOUT_SECONDS : STATUS_TIMEOUT_SECONDS,
   });
   // "unknown" means that no network answered, which is not a refusal.
   return access !== "denied";
