@@ -107,10 +107,7 @@ export function PairScreenScreen({
     );
   }
   const role = changes.role ?? "monitor";
-  const number =
-    screens.filter(
-      (screen) => screen.stageId === stage.id && screen.role === role,
-    ).length + 1;
+  const number = screens.filter((screen) => screen.role === role).length + 1;
   const values = {
     stageId: stage.id,
     role,

@@ -1,0 +1,45 @@
+import {
+  buildAction,
+  buildSnapshot,
+  buildState,
+  SHOW_ID,
+} from "../../support/builders";
+import { pressTwice } from "../../support/controlSteps";
+import { renderApp } from "../../support/renderApp";
+
+const raise = buildAction(
+  buildState(),
+  {
+    name: "emergency.raise",
+    payload: {
+      showId: SHOW_ID,
+      emergencyId: "lightning",
+      stageId: null,
+      text: "Stop",
+    },
+  },
+  "19:40",
+);
+
+test.each([
+  ["Send", { emergencies: [{ id: "lightning" }] }],
+  ["Clear", { emergencies: [], clearedEmergencyIds: ["lightning"] }],
+])(
+  "a launch with a 20-minute-old queued emergency asks first, and %s settles it",
+  async (label, expectedState) => {
+    const { user, server } = await renderApp({
+      snapshot: buildSnapshot(),
+      arrange: ({ adapters }) =>
+        adapters.storage.write(
+          "queue",
+          JSON.stringify({
+            version: 1,
+            value: { pendingActions: [raise], droppedNotices: [] },
+          }),
+        ),
+    });
+    expect(server.results.size).toBe(0);
+    await pressTwice(user, label);
+    expect(server.getState(SHOW_ID)).toMatchObject(expectedState);
+  },
+);

@@ -1,0 +1,100 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  getDisplayContent,
+  trimDisplayContent,
+} from "../../../src/models/displayContent";
+import type { StageSet } from "../../../src/models/protocol";
+import {
+  buildScreen,
+  buildSet,
+  buildSnapshot,
+  buildStage,
+  buildState,
+  getInstant,
+} from "../../support/builders";
+import {
+  fillField,
+  getField,
+  openTab,
+  pressButton,
+  pressTwice,
+} from "../../support/controlSteps";
+import { advanceTime, renderApp } from "../../support/renderApp";
+
+const set = buildSet();
+const stage = buildStage({ sets: [set] });
+const monitor = buildScreen({ stageId: stage.id });
+
+async function renderScreensTab(reportedSet: StageSet = set) {
+  const reportedState = buildState({
+    stages: [buildStage({ id: stage.id, sets: [reportedSet] })],
+  });
+  const report = {
+    content: trimDisplayContent(getDisplayContent(reportedState, monitor)),
+    flashId: null,
+    localAddress: null,
+  };
+  const app = await renderApp({
+    snapshot: buildSnapshot({ stages: [stage] }),
+    arrange: ({ server }) => server.putScreen({ ...monitor, report }),
+  });
+  await openTab(app.user, "Screens");
+  return app;
+}
+
+const startedSet: StageSet = {
+  ...set,
+  state: "running",
+  startedAt: getInstant("20:00"),
+  version: 2,
+};
+
+test("a screen that reports the operator's state is not flagged", async () => {
+  await renderScreensTab();
+  await advanceTime(6000);
+  expect(screen.queryByText("Out of sync")).toBeNull();
+});
+
+test("a screen whose report differs is flagged once the difference has lasted", async () => {
+  await renderScreensTab(startedSet);
+  expect(screen.queryByText("Out of sync")).toBeNull();
+  await advanceTime(6000);
+  expect(screen.getByText("Out of sync")).toBeOnTheScreen();
+});
+
+test("Resync reaches a screen with no local link through the server", async () => {
+  const { user, server } = await renderScreensTab(startedSet);
+  const resync = (server.routes[`POST /screens/${monitor.id}/resync`] =
+    jest.fn());
+  await pressButton(user, /Drum riser/);
+  await advanceTime(6000);
+  await pressTwice(user, "Resync");
+  expect(resync).toHaveBeenCalledTimes(1);
+});
+
+test("a rename that cannot be saved says so and keeps the text", async () => {
+  const { user, uplink } = await renderScreensTab();
+  await pressButton(user, /Drum riser/);
+  await fillField(user, "Name", "Keys");
+  uplink.cut();
+  await pressTwice(user, "Save");
+  expect(screen.getByText(/Can’t reach the server/)).toBeOnTheScreen();
+  expect(getField("Name")).toHaveDisplayValue("Keys");
+});
+
+test("a pair code gives way to a new one after 10 minutes", async () => {
+  const { user, server } = await renderScreensTab();
+  server.routes["POST /screens/pair-codes"] = () => ({
+    code: "407129",
+    screenId: "new",
+    expiresAt: getInstant("20:10"),
+  });
+  await pressButton(user, "Pair screen");
+  await pressButton(user, "Get code");
+  expect(screen.getByText("407 129")).toBeOnTheScreen();
+  await advanceTime(601_000);
+  expect(
+    screen.getByRole("button", { name: "Get a new code" }),
+  ).toBeOnTheScreen();
+});
