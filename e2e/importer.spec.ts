@@ -1,8 +1,8 @@
 import { readFile } from "node:fs/promises";
 
+import { tapTwice } from "./support/controlSteps";
 import { expect, test } from "./support/fixtures";
 import {
-  applyPreview,
   buildLineupRows,
   chooseFile,
   formatLineup,
@@ -23,7 +23,7 @@ test("imports 40 acts on 3 stages, and then a revision", async ({
   await expect(
     page.getByText("Adds 2 stages: Forest Tent, Harbour Stage."),
   ).toBeVisible();
-  await applyPreview(page, "Apply 40 changes");
+  await tapTwice(page, "Apply 40 changes");
   await expect(
     page.getByRole("radio", { name: "Forest Tent", exact: true }),
   ).toBeVisible();
@@ -43,7 +43,7 @@ test("imports 40 acts on 3 stages, and then a revision", async ({
   ).toBeVisible();
   await expect(page.getByText("Was 12:00 · 40 min")).toBeVisible();
   await page.getByRole("switch", { name: "Delete 1 missing set" }).click();
-  await applyPreview(page, "Apply 4 changes");
+  await tapTwice(page, "Apply 4 changes");
   await expect(
     page.getByText("Running order imported: 4 changes."),
   ).toBeVisible();
@@ -99,7 +99,7 @@ test("pasted rows with no stage column reach the picked stage's board", async ({
   await openOrderMenuItem(page, "Import running order");
   await pasteRows(page, "Act\tTime\nKōji Static\t22:00 – 00:00");
   await page.getByRole("button", { name: "Forest Tent" }).click();
-  await applyPreview(page);
+  await tapTwice(page, "Apply 1 change");
 
   await expect(board.page.getByText("Kōji Static").first()).toBeVisible();
 });
@@ -115,9 +115,9 @@ test("a stale preview applies after previewing again", async ({
   await expect(page.getByRole("group", { name: "New: 1" })).toBeVisible();
   await api.createSet(stageId);
 
-  await applyPreview(page);
+  await tapTwice(page, "Apply 1 change");
   await page.getByRole("button", { name: "Preview again" }).click();
-  await applyPreview(page);
+  await tapTwice(page, "Apply 1 change");
 
   await expect(
     page.getByText("Running order imported: 1 change."),

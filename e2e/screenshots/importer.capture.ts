@@ -1,7 +1,7 @@
 import { capture } from "../support/capture";
+import { tapTwice } from "../support/controlSteps";
 import { expect, test } from "../support/fixtures";
 import {
-  applyPreview,
   buildLineupRows,
   chooseFile,
   formatLineup,
@@ -46,7 +46,7 @@ test("import previews", async ({ api, openOperator }) => {
   await chooseFile(page, "Harbour Lights lineup.csv", formatLineup(rows));
   await expect(page.getByRole("group", { name: "New: 40" })).toBeVisible();
   await capture(page, "import-preview");
-  await applyPreview(page);
+  await tapTwice(page, "Apply 40 changes");
   await expect(page.getByText(/Running order imported/)).toBeVisible();
   await api.startSet((await api.getStage(stageId)).sets[0]!);
 
@@ -71,13 +71,13 @@ test("import previews", async ({ api, openOperator }) => {
   await expect(page.getByText(/Running order imported/)).toBeHidden();
   await capture(page, "import-revision-errors");
 
-  await page.getByRole("radio", { name: /^Changes/ }).click();
+  await page.getByRole("radio", { name: /^Differences/ }).click();
   await capture(page, "import-revision", () =>
     page.getByText("Delete", { exact: true }).scrollIntoViewIfNeeded(),
   );
 
   await api.createSet(stageId);
-  await applyPreview(page);
+  await tapTwice(page, "Apply 3 changes");
   await expect(page.getByText("This preview is out of date")).toBeVisible();
   await capture(page, "import-stale");
 });

@@ -1,5 +1,7 @@
 import type { Page } from "@playwright/test";
 
+import { getButton, getField, openTab } from "./controlSteps";
+
 const FIRST_WORDS = [
   "Velvet",
   "Paper",
@@ -38,9 +40,9 @@ export function formatLineup(rows: string[][], delimiter = ","): string {
 }
 
 export async function openOrderMenuItem(page: Page, name: string) {
-  await page.getByRole("tab", { name: "Order" }).click();
-  await page.getByRole("button", { name: "Running order options" }).click();
-  await page.getByRole("button", { name, exact: true }).click();
+  await openTab(page, "Order");
+  await getButton(page, "Running order options").click();
+  await getButton(page, name).click();
 }
 
 export async function chooseFile(
@@ -49,21 +51,13 @@ export async function chooseFile(
   content: string | Buffer,
 ) {
   const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Choose a file" }).click();
+  await getButton(page, "Choose a file").click();
   await (
     await fileChooser
   ).setFiles({ name, mimeType: "text/csv", buffer: Buffer.from(content) });
 }
 
 export async function pasteRows(page: Page, text: string) {
-  await page.getByRole("textbox", { name: "Or paste rows" }).fill(text);
-  await page.getByRole("button", { name: "Preview pasted rows" }).click();
-}
-
-export async function applyPreview(
-  page: Page,
-  label: string | RegExp = /^Apply/,
-) {
-  await page.getByRole("button", { name: label }).click();
-  await page.getByRole("button", { name: /^Tap again/ }).click();
+  await getField(page, "Or paste rows").fill(text);
+  await getButton(page, "Preview pasted rows").click();
 }

@@ -7,6 +7,8 @@ import (
 	"io"
 	"mime/multipart"
 	"net/http"
+	"net/url"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -69,10 +71,7 @@ func readImportForm(reader *multipart.Reader) (form importForm, err error) {
 			if form.content != nil {
 				return form, apierror.InvalidInput.WithMessage("file must be sent once").WithField("file")
 			}
-			form.content = value
-			if name, err := show.NormalizeText("filename", part.FileName(), show.MaxShortTextLength); err == nil {
-				form.fileName = name
-			}
+			form.content, form.fileName = value, getDisplayName(part)
 		case "stageId":
 			stageID, err := uuid.ParseBytes(value)
 			if err != nil {
@@ -85,6 +84,20 @@ func readImportForm(reader *multipart.Reader) (form importForm, err error) {
 		return form, apierror.InvalidInput.WithMessage("file is required").WithField("file")
 	}
 	return form, nil
+}
+
+// getDisplayName returns "" for a missing name, or one that cannot be stored.
+func getDisplayName(part *multipart.Part) string {
+	name := part.FileName()
+	// React Native percent-encodes the name.
+	if decodedName, err := url.PathUnescape(name); err == nil {
+		name = decodedName
+	}
+	name, err := show.NormalizeText("filename", strings.ToValidUTF8(name, "\ufffd"), show.MaxShortTextLength)
+	if err != nil {
+		return ""
+	}
+	return name
 }
 
 func convertUploadError(err error) error {

@@ -53,7 +53,7 @@ func (f importFixture) uploadFile(t *testing.T, fileName, content string) server
 }
 
 func (f importFixture) previewFile(t *testing.T, content string) api.ImportPreview {
-	return servertest.Decode[api.ImportPreview](t, f.uploadFile(t, "lineup.csv", content), http.StatusCreated)
+	return servertest.Decode[api.ImportPreview](t, f.uploadFile(t, "final%20lineup.csv", content), http.StatusCreated)
 }
 
 func (f importFixture) applyPreview(t *testing.T, preview api.ImportPreview) servertest.Response {

@@ -97,7 +97,7 @@ func TestTheReportExportsAsCSV(t *testing.T) {
 func TestAnImportShowsInTheActivity(t *testing.T) {
 	entry := createReportFixture(t).getActivity(t, "").Entries[0]
 
-	assert.Equal(t, []any{"Ana", "import.apply", 3, new("lineup.csv")}, []any{entry.ActorName, entry.Kind, entry.SetCount, entry.Text})
+	assert.Equal(t, []any{"Ana", "import.apply", 3, new("final lineup.csv")}, []any{entry.ActorName, entry.Kind, entry.SetCount, entry.Text})
 }
 
 func TestAChangeoverNamesTheEndedSetFirst(t *testing.T) {

@@ -5,13 +5,10 @@ import (
 	"time"
 
 	"setcall/server/internal/instant"
+	"setcall/server/internal/show"
 )
 
-const (
-	minDurationSeconds     = 60
-	maxDurationSeconds     = 600 * 60
-	defaultDurationSeconds = 60 * 60
-)
+const defaultDurationSeconds = 60 * 60
 
 // scheduleRows turns parsed times into instants and durations.
 func scheduleRows(rows []*row, day showDay) {
@@ -120,10 +117,10 @@ func (r *row) setDuration(seconds int) {
 		r.addError("the set ends before it starts")
 	case seconds == 0:
 		r.addError("the set has zero length")
-	case seconds < minDurationSeconds:
+	case seconds < show.MinDurationSeconds:
 		r.addError("the set is shorter than 1 minute")
-	case seconds > maxDurationSeconds:
-		r.addError("the set lasts %d minutes, more than the limit of %d", (seconds+59)/60, maxDurationSeconds/60)
+	case seconds > show.MaxDurationSeconds:
+		r.addError("the set lasts %d minutes, more than the limit of %d", (seconds+59)/60, show.MaxDurationSeconds/60)
 	default:
 		r.DurationSeconds = &seconds
 	}

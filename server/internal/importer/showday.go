@@ -8,7 +8,7 @@ import (
 	"setcall/server/internal/show"
 )
 
-const dayStartSeconds = 6 * secondsPerHour
+const dayStartSeconds = show.DayEndHour * secondsPerHour
 
 // showDay is the day from 06:00 on date to 06:00 on the next. In this package a
 // wall time is a local date and time held in a UTC time.Time.
@@ -30,8 +30,7 @@ func (d showDay) contains(wallTime time.Time) bool {
 }
 
 func (d showDay) toWallTime(instant time.Time) time.Time {
-	_, offsetSeconds := instant.In(d.location).Zone()
-	return addSeconds(instant.UTC(), offsetSeconds)
+	return show.GetWallClock(instant, d.location)
 }
 
 // toInstant fails for a wall time that a clock change skips.

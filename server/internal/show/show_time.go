@@ -10,8 +10,8 @@ import (
 )
 
 const (
-	// A show's day runs until this hour of the next date.
-	dayEndHour = 6
+	// DayEndHour is the hour of the next date at which a show's day ends.
+	DayEndHour = 6
 	day        = 24 * time.Hour
 	// RFC 3339 has four digits for the year.
 	maxInstantYear = 9999
@@ -34,14 +34,14 @@ func LoadTimeZone(name string) (*time.Location, error) {
 // a time that a clock change skips, and picks the first occurrence of a repeated one.
 func ResolveShowTime(showDate time.Time, hour, minute int, location *time.Location) (time.Time, error) {
 	wallClock := time.Date(showDate.Year(), showDate.Month(), showDate.Day(), hour, minute, 0, 0, time.UTC)
-	if hour < dayEndHour {
+	if hour < DayEndHour {
 		wallClock = wallClock.Add(day)
 	}
 	return resolveWallClock(wallClock, location)
 }
 
-// getWallClock returns a time whose UTC fields read as the local time in location.
-func getWallClock(value time.Time, location *time.Location) time.Time {
+// GetWallClock returns a time whose UTC fields read as the local time in location.
+func GetWallClock(value time.Time, location *time.Location) time.Time {
 	return value.UTC().Add(getOffset(value, location))
 }
 
@@ -50,13 +50,13 @@ func getOffset(value time.Time, location *time.Location) time.Duration {
 	return time.Duration(offsetSeconds) * time.Second
 }
 
-// resolveWallClock is the inverse of getWallClock. time.Date would shift a
+// resolveWallClock is the inverse of GetWallClock. time.Date would shift a
 // skipped time silently, and picks either occurrence of a repeated one.
 func resolveWallClock(wallClock time.Time, location *time.Location) (time.Time, error) {
 	// The offset before a change comes first, and gives the first occurrence.
 	for _, distance := range []time.Duration{-day, day} {
 		candidate := wallClock.Add(-getOffset(wallClock.Add(distance), location))
-		if getWallClock(candidate, location).Equal(wallClock) {
+		if GetWallClock(candidate, location).Equal(wallClock) {
 			return candidate, nil
 		}
 	}
@@ -74,7 +74,7 @@ type showDay struct {
 func moveInstant(value instant.Instant, source, target showDay) (instant.Instant, error) {
 	// time.Duration spans only 292 years.
 	dayCount := (target.date.Unix() - source.date.Unix()) / int64(day.Seconds())
-	moved, err := resolveWallClock(getWallClock(value.Time, source.location).AddDate(0, 0, int(dayCount)), target.location)
+	moved, err := resolveWallClock(GetWallClock(value.Time, source.location).AddDate(0, 0, int(dayCount)), target.location)
 	if err == nil && (moved.Year() < 1 || moved.Year() > maxInstantYear) {
 		err = apierror.InvalidInput.WithMessage("plannedStart %s would move to the year %d", value, moved.Year())
 	}
