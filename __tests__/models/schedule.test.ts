@@ -100,6 +100,7 @@ test("a skipped set delays nothing", () => {
 test.each([
   ["20:07", 0],
   ["20:00", 7],
+  ["06:00", 0],
   [null, 0],
 ])(
   "a last expected end of 20:07 passes a curfew of %s by %i minutes",

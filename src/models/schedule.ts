@@ -82,6 +82,20 @@ export function getMinutesBehind(stage: StageSchedule, nowMs: number): number {
   return Math.max(0, Math.floor(delayMs / MINUTE_MS));
 }
 
+function resolveCurfew(day: ShowDay, text: string): number | null {
+  // As a start, 06:00 begins the show's day. As a curfew it ends it.
+  if (text === "06:00") {
+    const lastMinuteMs = resolveLocalTime(day, { hours: 5, minutes: 59 });
+    return lastMinuteMs && lastMinuteMs + MINUTE_MS;
+  }
+  const curfew = parseLocalTime(text);
+  // A curfew in a skipped hour falls at the clock change, when the next hour begins.
+  return (
+    resolveLocalTime(day, curfew) ??
+    resolveLocalTime(day, { hours: curfew.hours + 1, minutes: 0 })
+  );
+}
+
 /** Minutes, rounded up, by which the last expected end passes the curfew. Zero if it does not. */
 export function getMinutesPastCurfew(
   stage: Stage,
@@ -89,11 +103,7 @@ export function getMinutesPastCurfew(
   nowMs: number,
 ): number {
   if (stage.curfew === null) return 0;
-  const curfew = parseLocalTime(stage.curfew);
-  // A curfew in a skipped hour falls at the clock change, when the next hour begins.
-  const curfewMs =
-    resolveLocalTime(day, curfew) ??
-    resolveLocalTime(day, { hours: curfew.hours + 1, minutes: 0 });
+  const curfewMs = resolveCurfew(day, stage.curfew);
   const liveSet = findLiveSet(stage.sets);
   const lastEndMs =
     getExpectedSlots(stage, nowMs).at(-1)?.endMs ??
