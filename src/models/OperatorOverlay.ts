@@ -44,7 +44,7 @@ export function applyOverlays(
     });
 }
 
-export function removeOverlayActions(
+function removeOverlayActions(
   overlays: OperatorOverlay[],
   shouldRemove: (action: Action, overlay: OperatorOverlay) => boolean,
 ): OperatorOverlay[] {
@@ -56,6 +56,30 @@ export function removeOverlayActions(
     ...overlay,
     actions: overlay.actions.filter((action) => !shouldRemove(action, overlay)),
   }));
+}
+
+/**
+ * Drops the creates and order commands that `state` has overtaken. An operator who leaves
+ * the link's range never withdraws them, and a later `delete` would make them valid again.
+ */
+export function removeSupersededCommands(
+  overlays: OperatorOverlay[],
+  state: ShowState,
+): OperatorOverlay[] {
+  if (overlays.length === 0) return overlays;
+  const versions = new Map(
+    state.stages
+      .flatMap(({ sets }) => sets)
+      .map((set) => [set.id, set.version]),
+  );
+  const getVersion = (setId: string) => versions.get(setId) ?? 0;
+  return removeOverlayActions(overlays, ({ name, payload }) =>
+    name === "order.command"
+      ? payload.sets.some(({ setId, version }) => getVersion(setId) > version)
+      : name === "set.command" &&
+        payload.command === "create" &&
+        getVersion(payload.setId) > 0,
+  );
 }
 
 /** "Resync": drops the set and order commands of every device except `deviceId`. */

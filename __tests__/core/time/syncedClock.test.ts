@@ -69,3 +69,10 @@ test("the lowest-latency sample gives the offset", async () => {
   );
   expect(sample.offsetMs).toBe(5000);
 });
+
+test("a long connection corrects the drift of the device's clock", async () => {
+  const monitor = await createTestShow().openScreen();
+  monitor.adapters.clock.wallOffsetMs = 400;
+  await advanceTime(600_000);
+  expect(monitor.services.clock.getNowMs()).toBe(Date.now());
+});

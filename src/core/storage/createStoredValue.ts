@@ -6,7 +6,7 @@ import { logError } from "../logError";
 const FORMAT_VERSION = 1;
 
 export interface StoredValue<Value> {
-  /** Resolves to undefined when nothing readable is stored. */
+  /** Resolves to undefined when nothing readable is stored. It never rejects, so a launch always finishes. */
   read(): Promise<Value | undefined>;
   /** Writes happen in call order. One that a later call supersedes before it starts is skipped. */
   write(value: Value): Promise<void>;
@@ -39,14 +39,14 @@ export function createStoredValue<Value>(
 
   return {
     async read() {
-      const json = await storage.read(key);
-      if (json === null) return undefined;
       try {
+        const json = await storage.read(key);
+        if (json === null) return undefined;
         return z
           .object({ version: z.literal(FORMAT_VERSION), value: schema })
           .parse(JSON.parse(json)).value;
       } catch (error) {
-        logError(`Parsing the stored value "${key}"`, error);
+        logError(`Reading the stored value "${key}"`, error);
         return undefined;
       }
     },

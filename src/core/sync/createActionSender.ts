@@ -1,16 +1,20 @@
 import type { Action } from "../../models/Action";
+import { applyAction } from "../../models/applyAction";
 import type { ServerEvent } from "../../models/applyEvent";
 import { getWirePayload } from "../../models/pendingActions";
 import type { ActionError, ErrorAcknowledgement } from "../../models/protocol";
 import type { CoreContext } from "../CoreContext";
 import { logError } from "../logError";
 import { connectionAtom } from "../state/connection";
-import { releasedActionsAtom } from "../state/queue";
+import { pendingActionsAtom, releasedActionsAtom } from "../state/queue";
+import { confirmedStateAtom } from "../state/show";
 import type { ActionQueue } from "./createActionQueue";
 import type { ConfirmedState } from "./createConfirmedState";
 import type { ServerConnection } from "./createServerConnection";
 
 const RETRY_DELAY_MS = 1000;
+
+type Acknowledgement = { events: ServerEvent[] } | ErrorAcknowledgement;
 
 export interface ActionSender {
   /** Resolves to the server's final answer, or to null as soon as the action has to wait in the queue. */
@@ -32,26 +36,49 @@ export function createActionSender(
   const getNextAction = () =>
     isOnline() ? store.get(releasedActionsAtom)[0] : undefined;
   let isSending = false;
+  /** An earlier connection may have delivered these. */
+  let actionsAtConnection: Action[] = [];
 
   function releaseListeners(): void {
     resultListeners.forEach((resolve) => resolve(null));
     resultListeners.clear();
   }
 
+  function waitBeforeRetry(): Promise<void> {
+    releaseListeners();
+    return new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
+  }
+
+  async function applyAcknowledgement(
+    action: Action,
+    acknowledgement: Acknowledgement,
+  ): Promise<void> {
+    if ("error" in acknowledgement) {
+      // A refusal that the confirmed state does not explain means that it is behind.
+      if (applyAction(store.get(confirmedStateAtom), action).error === null)
+        await confirmedState.refresh();
+    } else if (
+      (action.name === "emergency.raise" || action.name === "help.request") &&
+      actionsAtConnection.includes(action)
+    ) {
+      // A repeated action gets its first events, which have no revision to mark them as old.
+      await confirmedState.refresh();
+    } else {
+      acknowledgement.events.forEach(confirmedState.receiveEvent);
+    }
+  }
+
   async function sendAction(action: Action): Promise<void> {
     const { actionId } = action.payload;
-    const acknowledgement = await connection.request<
-      { events: ServerEvent[] } | ErrorAcknowledgement
-    >(action.name, getWirePayload(store.get(releasedActionsAtom), action));
+    const acknowledgement = await connection.request<Acknowledgement>(
+      action.name,
+      getWirePayload(store.get(releasedActionsAtom), action),
+    );
     const error = "error" in acknowledgement ? acknowledgement.error : null;
-    if (error === "rate_limited" || error === "unavailable") {
-      releaseListeners();
-      await new Promise<void>((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
-      return;
-    }
+    if (error === "rate_limited" || error === "unavailable")
+      return waitBeforeRetry();
 
-    if ("error" in acknowledgement) await confirmedState.refresh();
-    else acknowledgement.events.forEach(confirmedState.receiveEvent);
+    await applyAcknowledgement(action, acknowledgement);
     // The action leaves the queue only after its effect is stored, so a relaunch never loses it.
     await confirmedState.waitUntilStored();
 
@@ -73,7 +100,7 @@ export function createActionSender(
       } catch (error) {
         if (!isOnline()) break;
         logError(`Sending ${action.name}`, error);
-        connection.restart();
+        await waitBeforeRetry();
       }
     }
     isSending = false;
@@ -81,7 +108,10 @@ export function createActionSender(
   }
 
   store.sub(releasedActionsAtom, sendQueue);
-  store.sub(connectionAtom, sendQueue);
+  store.sub(connectionAtom, () => {
+    actionsAtConnection = store.get(pendingActionsAtom);
+    sendQueue();
+  });
 
   return {
     waitForResult(actionId) {

@@ -1,8 +1,8 @@
 import type { ServerEvent } from "../../models/applyEvent";
-import { parseInstant } from "../../models/instant";
+import { MINUTE_MS, parseInstant } from "../../models/instant";
 import {
   removeOtherDevicesCommands,
-  removeOverlayActions,
+  removeSupersededCommands,
 } from "../../models/OperatorOverlay";
 import type {
   ApiErrorBody,
@@ -19,7 +19,7 @@ import type { CoreContext } from "../CoreContext";
 import { runInBackground } from "../logError";
 import { clockOffsetAtom } from "../state/clock";
 import { connectionAtom } from "../state/connection";
-import { operatorOverlaysAtom } from "../state/show";
+import { confirmedStateAtom, operatorOverlaysAtom } from "../state/show";
 import { sampleClock } from "../time/sampleClock";
 import { watchWallClock } from "../time/watchWallClock";
 import { type ActionQueue, createActionQueue } from "./createActionQueue";
@@ -34,6 +34,7 @@ import { applyScreenStatus, watchServerSilence } from "./screenDirectory";
 import { sendHelpReceipts, sendScreenReports } from "./sendReceipts";
 
 const CLOCK_SAMPLE_COUNT = 3;
+const CLOCK_SAMPLE_INTERVAL_MS = 10 * MINUTE_MS;
 
 export interface SyncEngine {
   queue: ActionQueue;
@@ -77,15 +78,6 @@ export function createSyncEngine(
         removeOtherDevicesCommands(overlays, null),
       );
     }
-    if (name === "order.changed") {
-      // A confirmed `create` has no version to make it stale, so it would undo a later `delete`.
-      store.set(operatorOverlaysAtom, (overlays) =>
-        removeOverlayActions(
-          overlays,
-          (action) => action.payload.actionId === payload.actionId,
-        ),
-      );
-    }
     events.emit(event);
   }
 
@@ -111,12 +103,16 @@ export function createSyncEngine(
 
   /** A socket that died unnoticed fails the clock request, which restarts the connection. */
   function checkConnection(): void {
-    const status = store.get(connectionAtom);
-    if (status === "offline") connection.reconnectNow();
-    if (status === "online")
+    if (connection.isReady())
       runInBackground("Sampling the server's clock", synchronizeClock());
+    else if (store.get(connectionAtom) === "offline") connection.reconnectNow();
   }
 
+  store.sub(confirmedStateAtom, () =>
+    store.set(operatorOverlaysAtom, (overlays) =>
+      removeSupersededCommands(overlays, store.get(confirmedStateAtom)),
+    ),
+  );
   watchServerSilence(context);
   sendScreenReports(store, connection);
   sendHelpReceipts(store, connection);
@@ -129,7 +125,9 @@ export function createSyncEngine(
     isSocketReady: connection.isReady,
     connect(token) {
       connection.start(token);
+      const interval = setInterval(checkConnection, CLOCK_SAMPLE_INTERVAL_MS);
       return combineSubscriptions(
+        () => clearInterval(interval),
         connection.stop,
         watchWallClock(context, checkConnection),
         adapters.network.subscribe(checkConnection),

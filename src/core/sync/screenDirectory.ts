@@ -26,8 +26,13 @@ export function applyScreenStatus(
     knownScreens.map((screen) => [screen.id, screen]),
   );
   const statuses = { ...store.get(serverScreenStatusesAtom) };
+  let hasDirectoryChanged = false;
   for (const screen of screens) {
-    screensById.set(screen.id, toKnownScreen(screen));
+    const knownScreen = toKnownScreen(screen);
+    hasDirectoryChanged ||=
+      JSON.stringify(knownScreen) !==
+      JSON.stringify(screensById.get(screen.id));
+    screensById.set(screen.id, knownScreen);
     statuses[screen.id] = {
       link: screen.link,
       lastSeenAt: screen.lastSeenAt,
@@ -35,15 +40,14 @@ export function applyScreenStatus(
     };
   }
   for (const screenId of removedScreenIds) {
-    screensById.delete(screenId);
+    if (screensById.delete(screenId)) hasDirectoryChanged = true;
     delete statuses[screenId];
   }
   store.set(serverScreenStatusesAtom, statuses);
 
   // Most statuses carry only a new report, which must not cause a keychain write.
-  const nextScreens = [...screensById.values()];
-  if (JSON.stringify(nextScreens) !== JSON.stringify(knownScreens))
-    store.set(knownScreensAtom, nextScreens);
+  if (hasDirectoryChanged)
+    store.set(knownScreensAtom, [...screensById.values()]);
 }
 
 export function replaceScreens(store: Store, screens: PairedScreen[]): void {
