@@ -4,8 +4,6 @@ import {
 } from "../../dev/fakes/createFakeLocalTransport";
 import type { LocalTransport } from "../../src/core/adapters/LocalTransport";
 
-const LATENCY_MS = 2;
-
 /** One radio medium in memory. A device that is out of range silently loses every packet. */
 export function createFakeVenue(kind: LocalTransport["kind"] = "wifi") {
   const receivers = new Map<string, (packet: Packet) => void>();
@@ -15,6 +13,7 @@ export function createFakeVenue(kind: LocalTransport["kind"] = "wifi") {
     /** Every packet sent, while it is not null. */
     capturedPackets: null as Packet[] | null,
     filtersMulticast: false,
+    latencyMs: 2,
     send(packet: Packet) {
       venue.capturedPackets?.push(packet);
       if (packet.to === null && venue.filtersMulticast) return;
@@ -23,7 +22,7 @@ export function createFakeVenue(kind: LocalTransport["kind"] = "wifi") {
           venue.hostsOutOfRange.has(packet.from) ||
           venue.hostsOutOfRange.has(host);
         if (!isLost && (packet.to === null || packet.to === host))
-          setTimeout(receive, LATENCY_MS, packet);
+          setTimeout(receive, venue.latencyMs, packet);
       }
     },
     createTransport(host: string): LocalTransport {

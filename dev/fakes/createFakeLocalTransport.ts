@@ -10,6 +10,7 @@ import {
 } from "../../src/core/adapters/subscription";
 
 const CONNECT_TIMEOUT_MS = 2000;
+const BLUETOOTH_REPORT_INTERVAL_MS = 5000;
 const FAKE_PORT = 7373;
 
 export type Packet = { from: string; to: string | null } & (
@@ -112,8 +113,14 @@ export function createFakeLocalTransport(
       };
     },
     discover(onPeer) {
-      network.send({ type: "query", from: host, to: null });
-      return packets.subscribe((packet) => {
+      const sendQuery = () =>
+        network.send({ type: "query", from: host, to: null });
+      sendQuery();
+      // A Bluetooth scan reports a device repeatedly, and mDNS may report it once.
+      const interval = isWifi
+        ? undefined
+        : setInterval(sendQuery, BLUETOOTH_REPORT_INTERVAL_MS);
+      const unsubscribe = packets.subscribe((packet) => {
         if (packet.type !== "advertise") return;
         // As on a phone, a Bluetooth advertisement has no room for the id.
         onPeer({
@@ -122,6 +129,10 @@ export function createFakeLocalTransport(
           connect: () => connect(packet.from),
         });
       });
+      return () => {
+        clearInterval(interval);
+        unsubscribe();
+      };
     },
     ...(isWifi && { connectToAddress: (address) => connect(address.host) }),
   };

@@ -9,6 +9,7 @@ import type { KnownScreen } from "../state/screens";
 const MAX_DIAL_COUNT = 4;
 const MIN_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 8000;
+const MAX_ANONYMOUS_FAILURE_COUNT = 3;
 
 /** One way to reach a screen: an advertisement or a cached address. */
 interface Route {
@@ -55,13 +56,18 @@ export function createDialer(
     [...routes.values()].filter((route) => route.status === status);
   const isLinked = (screenId: string | null) =>
     getRoutes("open").some((route) => route.screenId === screenId);
+  const isExpected = ({ screenId }: Route) =>
+    screenId === null ? screenIds.size > 0 : screenIds.has(screenId);
   let stopDiscovery: (() => void) | null = null;
+  let screenIds = new Set<string>();
   let isStopped = false;
 
   function addPeer(peer: LocalPeer): void {
     const route = routes.get(peer.peerId);
-    if (route) route.peer = peer;
-    else
+    if (route) {
+      route.peer = peer;
+      route.screenId = peer.screenId ?? route.screenId;
+    } else {
       routes.set(peer.peerId, {
         peer,
         screenId: peer.screenId,
@@ -69,6 +75,17 @@ export function createDialer(
         failureCount: 0,
         retryAtMs: 0,
       });
+    }
+  }
+
+  /** A device that answered as an unexpected screen may since have been paired as a new one. */
+  function updateScreenIds(screens: KnownScreen[]): void {
+    const hasNewScreen = screens.some(({ id }) => !screenIds.has(id));
+    screenIds = new Set(screens.map(({ id }) => id));
+    if (hasNewScreen)
+      getRoutes("idle")
+        .filter((route) => !isExpected(route))
+        .forEach((route) => (route.screenId = route.peer.screenId));
   }
 
   function addCachedAddresses(screens: KnownScreen[]): void {
@@ -98,7 +115,16 @@ export function createDialer(
     route.status = "dialing";
     // A screen that is out of reach is normal, and shows as offline in the Screens tab.
     const connection = await route.peer.connect().catch(() => null);
-    if (!connection) return backOff(route);
+    if (!connection) {
+      backOff(route);
+      // A phone changes its Bluetooth address every few minutes. The scan reports a live one again.
+      if (
+        route.peer.screenId === null &&
+        route.failureCount >= MAX_ANONYMOUS_FAILURE_COUNT
+      )
+        routes.delete(route.peer.peerId);
+      return;
+    }
     if (isStopped) return connection.close();
     route.close = options.openLink(connection, {
       onIdentified(screenId) {
@@ -115,19 +141,24 @@ export function createDialer(
   }
 
   /** At the transport's limit, a standby link makes room for a screen that has no link at all. */
-  function reserveSlot({ screenId }: Route): boolean {
-    if (
-      getRoutes("open").length + getRoutes("dialing").length <
-      transport.maxConnectionCount
-    )
-      return true;
-    if (screenId !== null && options.countLinks(screenId) > 0) return false;
-    const standbyRoute = getRoutes("open").find(
-      (route) =>
-        route.screenId !== null && options.countLinks(route.screenId) > 1,
-    );
-    standbyRoute?.close?.();
-    return standbyRoute !== undefined;
+  function dialRoutes(dueRoutes: Route[]): void {
+    const openRoutes = getRoutes("open");
+    const dialingCount = getRoutes("dialing").length;
+    const countLinks = ({ screenId }: Route) =>
+      screenId === null ? 0 : options.countLinks(screenId);
+    const standbyRoutes = openRoutes.filter((route) => countLinks(route) > 1);
+    let freeDialCount = MAX_DIAL_COUNT - dialingCount;
+    let freeSlotCount =
+      transport.maxConnectionCount - openRoutes.length - dialingCount;
+    for (const route of dueRoutes) {
+      if (freeDialCount === 0) return;
+      if (freeSlotCount > 0) freeSlotCount--;
+      else if (standbyRoutes.length > 0 && countLinks(route) === 0)
+        standbyRoutes.shift()?.close?.();
+      else continue;
+      freeDialCount--;
+      dialRoute(route);
+    }
   }
 
   function dialScreens(): void {
@@ -135,9 +166,7 @@ export function createDialer(
     const screens = options.getScreens();
     updateDiscovery(screens.length > 0);
     addCachedAddresses(screens);
-    const screenIds = new Set(screens.map(({ id }) => id));
-    const isExpected = ({ screenId }: Route) =>
-      screenId === null ? screenIds.size > 0 : screenIds.has(screenId);
+    updateScreenIds(screens);
     getRoutes("open")
       .filter((route) => !isExpected(route))
       .forEach((route) => route.close?.());
@@ -153,10 +182,7 @@ export function createDialer(
           route.retryAtMs <= adapters.clock.getMonotonicTimeMs(),
       )
       .sort((left, right) => left.failureCount - right.failureCount);
-    for (const route of dueRoutes) {
-      if (getRoutes("dialing").length < MAX_DIAL_COUNT && reserveSlot(route))
-        dialRoute(route);
-    }
+    dialRoutes(dueRoutes);
   }
 
   /** Scanning costs battery, so it runs only while there is a screen to find. */

@@ -5,6 +5,7 @@ import {
   localScreenStatusesAtom,
 } from "../state/screens";
 import type { ScreenMessage } from "./messages";
+import { createSequenceFilter } from "./messageSequence";
 
 export interface LocalPresence {
   recordMessage(screenId: string, message: ScreenMessage): void;
@@ -20,6 +21,7 @@ export function createLocalPresence({
   clock,
 }: CoreContext): LocalPresence {
   const lastHeardTimesMs = new Map<string, number>();
+  const isLatest = createSequenceFilter();
 
   function updateStatus(
     screenId: string,
@@ -41,7 +43,7 @@ export function createLocalPresence({
   return {
     recordMessage(screenId, message) {
       lastHeardTimesMs.set(screenId, clock.getNowMs());
-      if (message.type === "status") {
+      if (message.type === "status" && isLatest(message)) {
         updateStatus(screenId, {
           report: message.report,
           hasServerLink: message.hasServerLink,
@@ -55,7 +57,10 @@ export function createLocalPresence({
         updateStatus(screenId, { isLinked: false });
     },
     markSilentScreens() {
+      const statuses = store.get(localScreenStatusesAtom);
       lastHeardTimesMs.forEach((lastHeardMs, screenId) => {
+        // An open link has its own timeout, which a clock jump or a long frame does not trip.
+        if (statuses[screenId]?.isLinked) return;
         if (clock.getNowMs() - lastHeardMs <= SCREEN_SILENCE_TIMEOUT_MS) return;
         lastHeardTimesMs.delete(screenId);
         updateStatus(screenId, { isLinked: false, silentSinceMs: lastHeardMs });

@@ -11,6 +11,9 @@ import {
 import { createClockSample } from "../time/sampleClock";
 import { mergeLinkedState, replaceOverlay } from "./linkedState";
 import type { OperatorMessage, StateMessage } from "./messages";
+import { createSequenceFilter } from "./messageSequence";
+
+const CLOCK_TOLERANCE_MS = 50;
 
 type ClockMessage = Extract<OperatorMessage, { type: "clock" }>;
 
@@ -19,22 +22,19 @@ export function createScreenReceiver({
   adapters,
   store,
 }: CoreContext): (message: OperatorMessage) => void {
-  const lastSequences = new Map<string, number>();
-  let bestRoundTripMs = Infinity;
+  const isLatest = createSequenceFilter();
 
   function receiveState(message: StateMessage): void {
-    const { confirmed, launchId, sequence } = message;
+    const { confirmed } = message;
     const isOwnStage =
       confirmed !== null &&
       confirmed.stage.id === store.get(ownScreenAtom)?.stageId;
-    const isLatest = sequence > (lastSequences.get(launchId) ?? -1);
-    if (isLatest) lastSequences.set(launchId, sequence);
     const state = store.get(confirmedStateAtom);
     const overlays = store.get(operatorOverlaysAtom);
     store.set(
       receiveLinkedStateAtom,
       isOwnStage ? mergeLinkedState(state, confirmed) : state,
-      isLatest ? replaceOverlay(overlays, message) : overlays,
+      isLatest(message) ? replaceOverlay(overlays, message) : overlays,
     );
   }
 
@@ -44,20 +44,24 @@ export function createScreenReceiver({
     serverTimeMs,
     sampledAtMs,
   }: ClockMessage): void {
-    if (sampledAtMs === null || store.get(connectionAtom) === "online") return;
-    const ownSampledAtMs = store.get(clockOffsetAtom).sampledAtMs ?? -Infinity;
+    const own = store.get(clockOffsetAtom);
+    if (
+      store.get(connectionAtom) === "online" ||
+      sampledAtMs === null ||
+      sampledAtMs < (own.sampledAtMs ?? -Infinity)
+    )
+      return;
     const { offsetMs, roundTripMs } = createClockSample(
       adapters.clock,
       heartbeatSentAtMs,
       serverTimeMs,
     );
-    if (
-      sampledAtMs < ownSampledAtMs ||
-      (sampledAtMs === ownSampledAtMs && roundTripMs >= bestRoundTripMs)
-    )
-      return;
-    bestRoundTripMs = roundTripMs;
-    store.set(clockOffsetAtom, { offsetMs, sampledAtMs });
+    // A sample is exact only to half its round trip, so a slow one must not move a good clock.
+    const isOwnOffsetWrong =
+      Math.abs(offsetMs - own.offsetMs) > roundTripMs / 2 + CLOCK_TOLERANCE_MS;
+    if (isOwnOffsetWrong) store.set(clockOffsetAtom, { offsetMs, sampledAtMs });
+    else if (sampledAtMs !== own.sampledAtMs)
+      store.set(clockOffsetAtom, { ...own, sampledAtMs });
   }
 
   return (message) => {

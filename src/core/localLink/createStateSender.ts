@@ -4,6 +4,7 @@ import { heldActionIdsAtom, releasedActionsAtom } from "../state/queue";
 import { confirmedStateAtom, helpRequestsAtom } from "../state/show";
 import { getLinkedState, selectLinkedActions } from "./linkedState";
 import type { OperatorMessage } from "./messages";
+import { createSequenceGenerator } from "./messageSequence";
 import type { Channel } from "./openChannel";
 
 /** An open link to a screen, with what was last sent on it. */
@@ -21,8 +22,7 @@ export function createStateSender(
   { store, createId }: CoreContext,
   deviceId: string,
 ): (link: ScreenLink) => void {
-  const launchId = createId();
-  let sequence = 0;
+  const getNextSequence = createSequenceGenerator(createId());
 
   return (link) => {
     const state = store.get(confirmedStateAtom);
@@ -51,8 +51,7 @@ export function createStateSender(
     link.sentOverlayJson = overlayJson;
     link.channel.send({
       type: "state",
-      launchId,
-      sequence: sequence++,
+      ...getNextSequence(),
       confirmed: isConfirmedSent ? null : confirmed,
       overlay,
       heldActionIds,

@@ -9,6 +9,7 @@ import {
   showSchema,
   stageSchema,
 } from "../../models/schemas";
+import { sequenceSchema } from "./messageSequence";
 
 const linkedStateSchema = z.object({
   show: showSchema,
@@ -18,11 +19,8 @@ const linkedStateSchema = z.object({
   flashes: z.array(cueSchema),
 });
 
-const stateMessageSchema = z.object({
+const stateMessageSchema = sequenceSchema.extend({
   type: z.literal("state"),
-  /** With `sequence`, orders the copies that arrive over two links at once. */
-  launchId: z.string(),
-  sequence: z.int(),
   /** Null when unchanged since the last message on this link. */
   confirmed: linkedStateSchema.nullable(),
   overlay: operatorOverlaySchema,
@@ -41,7 +39,7 @@ export const operatorMessageSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("resync"), deviceId: z.string() }),
 ]);
 
-const statusMessageSchema = z.object({
+const statusMessageSchema = sequenceSchema.extend({
   type: z.literal("status"),
   stageId: z.string().nullable(),
   hasServerLink: z.boolean(),

@@ -10,6 +10,7 @@ import {
   type LinkRole,
 } from "./createFrameSigner";
 import { createFrameDecoder, encodeFrame } from "./frames";
+import { createCompressor, createDecompressor } from "./messageCompression";
 
 const PROTOCOL_VERSION = 1;
 const NONCE_BYTE_COUNT = 16;
@@ -53,6 +54,8 @@ export function openChannel<Incoming, Outgoing>(
   const ownNonce = Buffer.from(
     options.random.getBytes(NONCE_BYTE_COUNT),
   ).toString("hex");
+  const compress = createCompressor();
+  const decompress = createDecompressor(MAX_FRAME_BYTES);
   let session: { screenId: string; signer: FrameSigner } | null = null;
   let status: "handshake" | "open" | "closed" = "handshake";
   let silenceTimeout = setTimeout(close, SILENCE_TIMEOUT_MS);
@@ -105,7 +108,7 @@ export function openChannel<Incoming, Outgoing>(
     const payload = session.signer.verify(frame);
     if (status === "open")
       return options.onMessage(
-        options.messageSchema.parse(JSON.parse(payload.toString())),
+        options.messageSchema.parse(JSON.parse(decompress(payload.toString()))),
       );
     status = "open";
     options.onOpen(session.screenId);
@@ -137,7 +140,7 @@ export function openChannel<Incoming, Outgoing>(
       if (status === "open" && session)
         connection.write(
           encodeFrame(
-            session.signer.sign(Buffer.from(JSON.stringify(message))),
+            session.signer.sign(Buffer.from(compress(JSON.stringify(message)))),
           ),
         );
     },

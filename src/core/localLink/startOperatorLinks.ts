@@ -1,3 +1,5 @@
+import { atom } from "jotai";
+
 import type {
   LocalConnection,
   LocalTransport,
@@ -22,6 +24,13 @@ import { openChannel } from "./openChannel";
 
 const DIAL_INTERVAL_MS = 1000;
 
+const showIdAtom = atom((get) => get(confirmedStateAtom).show?.id);
+
+const showScreensAtom = atom((get) => {
+  const openShowId = get(showIdAtom);
+  return get(knownScreensAtom).filter(({ showId }) => showId === openShowId);
+});
+
 export interface OperatorLinks {
   /** Returns false if the screen has no link. */
   resyncScreen(screenId: string): boolean;
@@ -44,12 +53,7 @@ export function startOperatorLinks(
   const relayHelpRequests = createHelpRelay(context, queue);
   const getLinks = (screenId: string) =>
     [...links].filter((link) => link.screenId === screenId);
-  const getScreens = () =>
-    store
-      .get(knownScreensAtom)
-      .filter(
-        ({ showId }) => showId === store.get(confirmedStateAtom).show?.id,
-      );
+  const getScreens = () => store.get(showScreensAtom);
 
   function receiveMessage(link: ScreenLink, message: ScreenMessage): void {
     presence.recordMessage(link.screenId, message);

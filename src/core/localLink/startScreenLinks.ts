@@ -23,15 +23,16 @@ import {
   type ScreenMessage,
   type StatusMessage,
 } from "./messages";
+import { createSequenceGenerator } from "./messageSequence";
 import { type Channel, openChannel } from "./openChannel";
 
 const HEARTBEAT_INTERVAL_MS = 3000;
+const LISTEN_INTERVAL_MS = 30_000;
 const MAX_HANDSHAKE_COUNT = 32;
 
 const linkKeyAtom = atom((get) => get(ownScreenAtom)?.linkKey);
 
-const statusAtom = atom((get): StatusMessage => ({
-  type: "status",
+const statusAtom = atom((get) => ({
   stageId: get(ownScreenAtom)?.stageId ?? null,
   hasServerLink: get(connectionAtom) === "online",
   report: get(ownFullReportAtom),
@@ -51,12 +52,18 @@ export function startScreenLinks(
   const handshakes = new Set<Channel<ScreenMessage>>();
   const links = new Set<Channel<ScreenMessage>>();
   const listeners = new Map<LocalTransport, Promise<LocalListener>>();
+  const getNextSequence = createSequenceGenerator(context.createId());
   let sentStatusJson = "";
   let isStopped = false;
 
   const createHeartbeat = (): ScreenMessage => ({
     type: "heartbeat",
     sentAtMs: adapters.clock.getMonotonicTimeMs(),
+  });
+  const createStatus = (): StatusMessage => ({
+    type: "status",
+    ...getNextSequence(),
+    ...store.get(statusAtom),
   });
   const sendToAll = (message: ScreenMessage) =>
     links.forEach((link) => link.send(message));
@@ -79,7 +86,7 @@ export function startScreenLinks(
         handshakes.delete(channel);
         store.set(operatorLinkCountAtom, links.add(channel).size);
         channel.send(createHeartbeat());
-        channel.send(store.get(statusAtom));
+        channel.send(createStatus());
       },
       onMessage: receiveMessage,
       onClose() {
@@ -95,10 +102,14 @@ export function startScreenLinks(
     const listener =
       listeners.get(transport) ?? transport.listen(screenId, acceptConnection);
     listeners.set(transport, listener);
-    // A listener that failed, as with Bluetooth switched off, is tried again on the next network change.
+    // A listener that failed, as with Bluetooth switched off, is tried again on the next call.
     listener.catch(() => listeners.delete(transport));
     const address = await (await listener).getAddress();
-    if (address && !isStopped) store.set(ownLocalAddressAtom, address);
+    const isChanged =
+      JSON.stringify(address) !==
+      JSON.stringify(store.get(ownLocalAddressAtom));
+    if (address && isChanged && !isStopped)
+      store.set(ownLocalAddressAtom, address);
   }
 
   const listenOnAll = () =>
@@ -108,7 +119,7 @@ export function startScreenLinks(
 
   function sendChangedStatus(): void {
     const statusJson = JSON.stringify(store.get(statusAtom));
-    if (statusJson !== sentStatusJson) sendToAll(store.get(statusAtom));
+    if (statusJson !== sentStatusJson) sendToAll(createStatus());
     sentStatusJson = statusJson;
   }
 
@@ -116,6 +127,7 @@ export function startScreenLinks(
     () => sendToAll(createHeartbeat()),
     HEARTBEAT_INTERVAL_MS,
   );
+  const listenInterval = setInterval(listenOnAll, LISTEN_INTERVAL_MS);
   const unsubscribeFunctions = [
     store.sub(statusAtom, sendChangedStatus),
     store.sub(linkKeyAtom, closeAll),
@@ -128,6 +140,7 @@ export function startScreenLinks(
   return () => {
     isStopped = true;
     clearInterval(heartbeatInterval);
+    clearInterval(listenInterval);
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     listeners.forEach((listener) =>
       runInBackground(

@@ -1,0 +1,162 @@
+import {
+  knownScreensAtom,
+  operatorLinkCountAtom,
+  pairedScreensAtom,
+} from "../../../src/core/state/screens";
+import { stagesAtom } from "../../../src/core/state/show";
+import { createMoveDraft } from "../../../src/models/orderDrafts";
+import type { CueKind } from "../../../src/models/protocol";
+import {
+  buildScreen,
+  buildSetCommand,
+  getInstant,
+  SHOW_ID,
+} from "../../support/builders";
+import type { TestDevice } from "../../support/createTestDevice";
+import { advanceTime, createTestShow } from "../../support/createTestShow";
+
+const LINK_SETUP_MS = 3000;
+const DELIVERY_MS = 20;
+
+let show: ReturnType<typeof createTestShow>;
+let operator: TestDevice & { host: string };
+let monitor: TestDevice & { host: string };
+
+beforeEach(async () => {
+  jest.spyOn(console, "warn").mockImplementation(() => {});
+  show = createTestShow();
+  monitor = await show.openScreen();
+  operator = await show.openOperator();
+  await advanceTime(LINK_SETUP_MS);
+  operator.uplink.cut();
+  monitor.uplink.cut();
+});
+
+async function sendCue(kind: CueKind) {
+  await operator.services.sync.sendAction({
+    name: "cue.send",
+    payload: { stageId: show.stage.id, kind },
+  });
+  await advanceTime(DELIVERY_MS);
+}
+
+/** The screen keeps the overlay that it has, while both devices return to the server. */
+async function reconnectOutOfRange() {
+  await advanceTime(DELIVERY_MS);
+  show.wifi.hostsOutOfRange.add(operator.host);
+  show.bluetooth.hostsOutOfRange.add(operator.host);
+  operator.uplink.restore();
+  await advanceTime(LINK_SETUP_MS);
+  monitor.uplink.restore();
+  await advanceTime(LINK_SETUP_MS);
+}
+
+test("a leftover move does not restore a deleted set", async () => {
+  await operator.services.sync.sendAction(
+    createMoveDraft(SHOW_ID, show.otherStage.sets[1]!, show.stage),
+  );
+  await reconnectOutOfRange();
+  show.server.sendAction(buildSetCommand(show.getServerSet(2), "delete"));
+  await advanceTime();
+  expect(monitor.read(stagesAtom)[0]?.sets).toHaveLength(3);
+});
+
+test("a leftover create does not restore a deleted set", async () => {
+  await operator.services.sync.sendAction({
+    name: "set.command",
+    payload: {
+      command: "create",
+      stageId: show.stage.id,
+      setId: "encore",
+      artist: "Encore",
+      plannedStart: getInstant("23:00"),
+      durationSeconds: 600,
+    },
+  });
+  await reconnectOutOfRange();
+  show.server.sendAction(buildSetCommand(show.getServerSet(3), "delete"));
+  await advanceTime();
+  expect(monitor.read(stagesAtom)[0]?.sets).toHaveLength(3);
+});
+
+test("an older report on a slow link does not replace a newer one", async () => {
+  show.bluetooth.latencyMs = 500;
+  await sendCue("blackout");
+  show.bluetooth.hostsOutOfRange.add(monitor.host);
+  await sendCue("clear");
+  await advanceTime(1000);
+  expect(operator.read(pairedScreensAtom)[0]?.report?.content.cue).toBeNull();
+});
+
+test("a linked screen stays local after the operator's wall clock jumps", async () => {
+  await advanceTime(500);
+  operator.adapters.appActivity.setForeground(false);
+  operator.adapters.clock.wallOffsetMs = 60_000;
+  await advanceTime(20_000);
+  expect(operator.read(pairedScreensAtom)[0]?.link).toBe("local");
+});
+
+test("a screen's clock recovers after the operator's clock is corrected", async () => {
+  operator.uplink.restore();
+  operator.adapters.appActivity.setForeground(false);
+  await advanceTime(LINK_SETUP_MS);
+  operator.adapters.clock.wallOffsetMs = 60_000;
+  await advanceTime(LINK_SETUP_MS);
+  await monitor.relaunch();
+  await advanceTime(LINK_SETUP_MS * 2);
+  operator.adapters.clock.wallOffsetMs = 0;
+  await advanceTime(LINK_SETUP_MS * 2);
+  expect(monitor.services.clock.getNowMs()).toBe(Date.now());
+});
+
+test("a tap after a long queue sends less than 1,500 bytes over Bluetooth", async () => {
+  for (let cueIndex = 0; cueIndex < 30; cueIndex++) await sendCue("clear");
+  show.bluetooth.capturedPackets = [];
+  await sendCue("blackout");
+  const sentBytes = Buffer.concat(
+    show.bluetooth.capturedPackets.flatMap((packet) =>
+      packet.type === "data" && packet.from === operator.host
+        ? [Buffer.from(packet.base64, "base64")]
+        : [],
+    ),
+  );
+  expect(sentBytes.toString()).toContain("blackout");
+  expect(sentBytes.length).toBeLessThan(1500);
+});
+
+test("a device that is paired again links over Bluetooth under its new id", async () => {
+  show.wifi.hostsOutOfRange.add(monitor.host);
+  operator.uplink.restore();
+  monitor.uplink.restore();
+  await advanceTime(LINK_SETUP_MS);
+  await monitor.services.session.unpairScreen();
+  show.server.broadcast({
+    name: "screen.status",
+    payload: { screens: [], removedScreenIds: [monitor.host] },
+  });
+  const { id } = show.server.putScreen(buildScreen({ stageId: show.stage.id }));
+  await monitor.services.session.pairScreen(id);
+  await advanceTime(20_000);
+  expect(operator.read(knownScreensAtom)).toHaveLength(1);
+  expect(monitor.read(operatorLinkCountAtom)).toBe(1);
+});
+
+test("a Bluetooth address that no longer advertises is not dialed again", async () => {
+  monitor.services.stop();
+  await advanceTime(60_000);
+  show.bluetooth.capturedPackets = [];
+  await advanceTime(60_000);
+  expect(
+    show.bluetooth.capturedPackets.filter(({ type }) => type === "connect"),
+  ).toEqual([]);
+});
+
+test("a listener that failed starts later with no network change", async () => {
+  const bluetooth = monitor.adapters.localTransports[1]!;
+  const { listen } = bluetooth;
+  bluetooth.listen = () => Promise.reject(new Error("Bluetooth is off"));
+  await monitor.relaunch();
+  bluetooth.listen = listen;
+  await advanceTime(45_000);
+  expect(monitor.read(operatorLinkCountAtom)).toBe(2);
+});
