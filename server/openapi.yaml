@@ -95,7 +95,7 @@ x-socket-events:
       description: Its name, role, stage or key changed. Send `screen.hello` again.
     screen.resync:
       receivers: One screen
-      payload: ScreenResync
+      description: Drop the pending set commands that operators sent over the local link.
 paths:
   /healthz:
     get:
@@ -590,7 +590,7 @@ paths:
   /screens/{screenId}/resync:
     post:
       operationId: resyncScreen
-      summary: Make a screen drop other members' pending set commands
+      summary: Make a screen drop operators' pending set commands
       parameters:
         - { $ref: "#/components/parameters/ScreenId" }
       responses:
@@ -1602,11 +1602,3 @@ components:
         removedScreenIds:
           type: array
           items: { $ref: "#/components/schemas/Id" }
-    ScreenResync:
-      type: object
-      description:
-        "The payload of `screen.resync`: drop the pending set commands of every member except
-        this one."
-      required: [memberId]
-      properties:
-        memberId: { $ref: "#/components/schemas/Id" }

@@ -10,7 +10,6 @@ import type {
   EmergencyChanged,
   HelpChanged,
   OrderChanged,
-  ScreenResync,
   ScreenStatus,
   SetUpdated,
   ShowUpdated,
@@ -35,8 +34,10 @@ export type ServerEvent =
   | { name: "help.created" | "help.updated"; payload: HelpChanged }
   | { name: "show.updated"; payload: ShowUpdated }
   | { name: "screen.status"; payload: ScreenStatus }
-  | { name: "screen.resync"; payload: ScreenResync }
-  | { name: "shows.changed" | "screen.updated"; payload: unknown };
+  | {
+      name: "shows.changed" | "screen.updated" | "screen.resync";
+      payload: unknown;
+    };
 
 /** The server derives `overrun` when it reads. A device derives it when it draws. */
 function toStoredSets(sets: StageSet[]): StageSet[] {

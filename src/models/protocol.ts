@@ -37,7 +37,6 @@ export type ReportStage = Schemas["ReportStage"];
 export type ScreenHelloAcknowledgement = Schemas["ScreenHelloAcknowledgement"];
 export type ScreenLink = Schemas["ScreenLink"];
 export type ScreenReport = Schemas["ScreenReport"];
-export type ScreenResync = Schemas["ScreenResync"];
 export type ScreenRole = Schemas["ScreenRole"];
 export type ScreenStatus = Schemas["ScreenStatus"];
 export type SetCommand = Schemas["SetCommand"];

@@ -50,6 +50,5 @@ func (h *handler) UnpairOwnScreen(ctx context.Context, _ api.UnpairOwnScreenRequ
 }
 
 func (h *handler) ResyncScreen(ctx context.Context, request api.ResyncScreenRequestObject) (api.ResyncScreenResponseObject, error) {
-	member := getPrincipal(ctx)
-	return api.ResyncScreen204Response{}, h.store.ResyncScreen(ctx, member.OrganizationID, request.ScreenID, member.ID)
+	return api.ResyncScreen204Response{}, h.store.ResyncScreen(ctx, getPrincipal(ctx).OrganizationID, request.ScreenID)
 }

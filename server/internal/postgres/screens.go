@@ -64,16 +64,13 @@ func (s *Store) UnpairScreen(ctx context.Context, organizationID, screenID uuid.
 	})
 }
 
-// ResyncScreen tells a screen to drop the pending set commands of all members except memberID.
-func (s *Store) ResyncScreen(ctx context.Context, organizationID, screenID, memberID uuid.UUID) error {
+// ResyncScreen tells a screen to drop the pending set commands that it holds from the local link.
+func (s *Store) ResyncScreen(ctx context.Context, organizationID, screenID uuid.UUID) error {
 	err := s.pool.QueryRow(ctx, `SELECT FROM paired_screens WHERE id = $1 AND org_id = $2`, screenID, organizationID).Scan()
 	if err != nil {
 		return replaceNoRows(err, errScreenNotFound)
 	}
-	event, err := broadcast.NewEvent("screen.resync", api.ScreenResync{MemberID: memberID}, broadcast.ScreenRoom(screenID))
-	if err != nil {
-		return err
-	}
+	event := broadcast.Event{Name: "screen.resync", Rooms: []broadcast.Room{broadcast.ScreenRoom(screenID)}}
 	return broadcast.Publish(ctx, s.pool, broadcast.Message{Events: []broadcast.Event{event}})
 }
 
