@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
-import { tapTwice } from "./support/controlSteps";
+import { getButton, tapTwice } from "./support/controlSteps";
 import { createLiveShow } from "./support/displaySteps";
 import { expect, test } from "./support/fixtures";
 import { createServerClient } from "./support/serverClient";
@@ -28,16 +28,27 @@ test("acceptance 5: the final song cue shows on the monitor and in the history",
 }) => {
   const show = await createLiveShow(api);
   const monitor = await openScreen(show);
-  const { page } = await openOperator({
-    ...getSheetOptions(show),
-    name: "Ana",
-  });
+  const { page } = await openOperator({ showId: show.showId, name: "Ana" });
+  await getButton(page, "Cue").click();
   await tapTwice(page, "Final song");
   await expect(monitor.page.getByRole("alert")).toHaveText("FINAL SONG");
   await expect(getHistoryRows(page)).toHaveText([/Final song.*Showing.*Ana/]);
   await expect(
     page.getByRole("dialog").getByText("On 1 of 1 monitor"),
   ).toBeVisible();
+});
+
+test("the stage card shows a blackout with its receipt", async ({
+  api,
+  openOperator,
+  openScreen,
+}) => {
+  const { showId, stageId } = await createLiveShow(api);
+  await openScreen({ stageId });
+  await api.sendAction("cue.send", { stageId, kind: "blackout" });
+  const { page } = await openOperator({ showId });
+  await expect(page.getByText("Blackout")).toBeVisible();
+  await expect(page.getByText("On 1 of 1 monitor")).toBeVisible();
 });
 
 for (const [kind, label, timerCount] of [

@@ -5,6 +5,11 @@ import { SHOW_ID } from "../../support/builders";
 import { advanceTime } from "../../support/renderApp";
 import { renderDisplay } from "./renderDisplay";
 
+// The package declares its non-Jest stub's signature, which has no parameter or result.
+const readAnimatedStyle = getAnimatedStyle as unknown as (element: unknown) => {
+  opacity: number;
+};
+
 const queryFlash = () => screen.queryByRole("alert", { name: "Flash" });
 const getLeaveButton = () =>
   screen.getByRole("button", { name: "Leave Display Mode" });
@@ -76,7 +81,7 @@ describe("a flash", () => {
     let wasBright = false;
     for (let elapsedMs = 0; elapsedMs < 1950; elapsedMs += 50) {
       await advanceTime(50);
-      const isBright = Number(getAnimatedStyle(queryFlash()!).opacity) > 0.5;
+      const isBright = readAnimatedStyle(queryFlash()).opacity > 0.5;
       if (isBright && !wasBright) pulseCount += 1;
       wasBright = isBright;
     }
