@@ -33,7 +33,7 @@ export function createRandom(seed: number) {
   };
 }
 
-function createSetDraft(random: Random, stage: Stage): ActionDraft {
+function createRandomSetDraft(random: Random, stage: Stage): ActionDraft {
   const liveSet = findLiveSet(stage.sets);
   const nextSet = findNextSet(stage.sets);
   const command = random.pickItem<SetCommand["command"]>(
@@ -173,5 +173,5 @@ export function createRandomDraft(
       },
     };
   }
-  return createSetDraft(random, stage);
+  return createRandomSetDraft(random, stage);
 }
