@@ -30,7 +30,6 @@ type importFixture struct {
 }
 
 func createImportFixture(t *testing.T) importFixture {
-	t.Parallel()
 	server := servertest.Start(t)
 	member := server.SignInNewMember(t)
 	return importFixture{server, member, "/shows/" + member.CreateShow(t, "Main").Show.ID.String()}

@@ -46,14 +46,14 @@ func TestOversizedBodyIsRefusedWithTheLimit(t *testing.T) {
 func TestDatabaseFailureIsUnavailableRatherThanUnauthorized(t *testing.T) {
 	server := servertest.Start(t)
 	member := server.SignInNewMember(t)
-	server.Exec(t, `ALTER TABLE sessions RENAME TO renamed_sessions`)
+	server.RenameTable(t, "sessions")
 	body := member.Send(t, "GET", "/screens", nil).RequireError(t, apierror.Unavailable)
 	require.NotContains(t, body.Message, "sessions")
 }
 
 func TestFailureIsLoggedWithTheResponsesRequestID(t *testing.T) {
 	server := servertest.Start(t)
-	server.Exec(t, `DROP TABLE rate_limits`)
+	server.RenameTable(t, "rate_limits")
 	response := server.NewClient("").Send(t, "POST", "/auth/code", servertest.JSON{"email": "a@example.test"})
 	response.RequireStatus(t, http.StatusServiceUnavailable)
 	require.Regexp(t, `"msg":"request failed".*rate_limits.*"requestId":"`+response.Header.Get("X-Request-Id")+`"`, server.GetLog())

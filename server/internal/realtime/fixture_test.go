@@ -4,7 +4,6 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	"go.uber.org/goleak"
 
 	"setcall/server/internal/api"
 	"setcall/server/internal/servertest"
@@ -14,7 +13,7 @@ import (
 type JSON = servertest.JSON
 
 func TestMain(m *testing.M) {
-	goleak.VerifyTestMain(m)
+	servertest.RunTests(m)
 }
 
 // fixture is a show with two stages, and an operator who has joined it.

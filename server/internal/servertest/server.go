@@ -32,10 +32,10 @@ type Server struct {
 // Option changes the settings before the server starts.
 type Option func(settings *config.Server)
 
-// Start starts a server on a new database.
+// Start starts a server on a database with no rows.
 func Start(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	store, databaseURL := CreateDatabase(t)
+	store, databaseURL := acquireDatabase(t)
 	inbox := StartInbox(t)
 	template := Server{Store: store, Inbox: inbox, Settings: config.Server{
 		Database:        config.Database{DatabaseURL: databaseURL},

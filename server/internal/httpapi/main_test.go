@@ -1,0 +1,11 @@
+package httpapi_test
+
+import (
+	"testing"
+
+	"setcall/server/internal/servertest"
+)
+
+func TestMain(m *testing.M) {
+	servertest.RunTests(m)
+}
