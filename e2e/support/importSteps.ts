@@ -14,11 +14,7 @@ const FIRST_WORDS = [
 ];
 const SECOND_WORDS = ["Arcade", "Lanterns", "Cassette", "Radio", "Orchard"];
 
-export const LINEUP_STAGE_NAMES = [
-  "Main Stage",
-  "Forest Tent",
-  "Harbour Stage",
-];
+const LINEUP_STAGE_NAMES = ["Main Stage", "Forest Tent", "Harbour Stage"];
 
 /** 40 acts of 40 minutes on 3 stages, hourly from 12:00 to past midnight, as artist, stage, start, end. */
 export function buildLineupRows(): string[][] {
