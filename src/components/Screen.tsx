@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { spacing } from "../app/spacing";
+import { useIsFooterPinned } from "../hooks/useIsFooterPinned";
 import { AppBar, type AppBarProps } from "./AppBar";
 import { ConnectionBanner } from "./ConnectionBanner";
 import { KeyboardSafeView } from "./KeyboardSafeView";
@@ -27,6 +28,7 @@ export function Screen({
   ...appBarProps
 }: Props) {
   const navigation = useNavigation();
+  const isFooterPinned = useIsFooterPinned() || !isScrollable;
   return (
     <KeyboardSafeView>
       <SafeAreaView style={layoutStyles.fill}>
@@ -41,11 +43,12 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
           >
             {children}
+            {!isFooterPinned && footer}
           </ScrollView>
         ) : (
           <View style={layoutStyles.fill}>{children}</View>
         )}
-        {footer ? (
+        {isFooterPinned && footer ? (
           <View style={[layoutStyles.column, styles.footer]}>{footer}</View>
         ) : null}
       </SafeAreaView>

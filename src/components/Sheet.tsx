@@ -1,24 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radius, sizes, spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
+import { useIsFooterPinned } from "../hooks/useIsFooterPinned";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { KeyboardSafeView } from "./KeyboardSafeView";
 import { layoutStyles } from "./layoutStyles";
-
-/** In a shorter window, a pinned footer and the keyboard would hide every field. */
-const MIN_PINNED_FOOTER_HEIGHT = 480;
 
 interface Props {
   title?: string;
@@ -36,8 +28,7 @@ export function Sheet({ title, subtitle, header, footer, children }: Props) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const isFooterPinned =
-    useWindowDimensions().height >= MIN_PINNED_FOOTER_HEIGHT;
+  const isFooterPinned = useIsFooterPinned();
   return (
     <KeyboardSafeView style={{ backgroundColor: colors.backdrop }}>
       <Pressable

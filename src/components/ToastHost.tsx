@@ -1,6 +1,6 @@
 import { useAtom } from "jotai";
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radius, sizes, spacing } from "../app/spacing";
@@ -13,7 +13,10 @@ import { Touchable } from "./Touchable";
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
 
-/** Draws the toast over the app bar, where it covers no show control. */
+/**
+ * Draws the toast over the app bar, where it covers no show control. Touches pass
+ * through a toast with no action; one with an action closes when its text is pressed.
+ */
 export function ToastHost() {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -48,12 +51,19 @@ export function ToastHost() {
         role="status"
         style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
       >
-        <AppText
-          variant="titleSmall"
-          style={[styles.message, { color: colors.inverseOnSurface }]}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => setToast(null)}
+          style={styles.message}
         >
-          {message}
-        </AppText>
+          <AppText
+            variant="titleSmall"
+            style={{ color: colors.inverseOnSurface }}
+          >
+            {message}
+          </AppText>
+        </Pressable>
         {action && (
           <Touchable
             onPress={() => {
