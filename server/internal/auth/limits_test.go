@@ -100,10 +100,10 @@ func TestWrongCodesAreLimitedPerClient(t *testing.T) {
 func TestBlockedSignInRequestsLeaveConnectionsForMembers(t *testing.T) {
 	server := servertest.Start(t)
 	member := server.SignInNewMember(t)
-	unlockTable := server.LockTable(t, "rate_limits")
+	unlockTable := server.HoldLock(t, `LOCK TABLE rate_limits`)
 	results := make(chan codeCounts)
 	go func() { results <- requestCodes(t, server, uninvitedEmail, 20) }()
-	server.WaitUntilBlocked(t)
+	server.WaitUntilBlocked(t, 1)
 
 	for range 20 {
 		member.Send(t, "GET", "/screens", nil).RequireStatus(t, http.StatusOK)

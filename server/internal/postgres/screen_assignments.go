@@ -19,7 +19,7 @@ type screenAssignment struct {
 
 // UpdateScreen renames or reassigns a paired screen.
 func (s *Store) UpdateScreen(ctx context.Context, organizationID, screenID uuid.UUID, update api.UpdateScreenJSONRequestBody) (screen api.PairedScreen, err error) {
-	err = s.withScreenAssignmentsLocked(ctx, organizationID, func(tx pgx.Tx) error {
+	err = s.withOrganizationLock(ctx, organizationID, func(tx pgx.Tx) error {
 		assignment := screenAssignment{screenID: screenID, newStageID: update.StageID}
 		err := tx.QueryRow(ctx, `SELECT stage_id FROM paired_screens WHERE id = $1 AND org_id = $2`,
 			screenID, organizationID).Scan(&assignment.oldStageID)
@@ -46,7 +46,7 @@ func (s *Store) MoveScreens(ctx context.Context, organizationID, fromShowID, toS
 	}
 	var assignments []screenAssignment
 	unmatchedScreenNames = []string{}
-	err = s.withScreenAssignmentsLocked(ctx, organizationID, func(tx pgx.Tx) error {
+	err = s.withOrganizationLock(ctx, organizationID, func(tx pgx.Tx) error {
 		for _, showID := range []uuid.UUID{fromShowID, toShowID} {
 			if _, err := lockShow(ctx, tx, organizationID, showID); err != nil {
 				return err
@@ -73,18 +73,6 @@ func (s *Store) MoveScreens(ctx context.Context, organizationID, fromShowID, toS
 		return assignScreens(ctx, tx, organizationID, assignments)
 	})
 	return len(assignments), unmatchedScreenNames, err
-}
-
-// withScreenAssignmentsLocked runs one such operation at a time in an
-// organization. These are the only transactions that lock several shows, so they
-// may lock them in any order.
-func (s *Store) withScreenAssignmentsLocked(ctx context.Context, organizationID uuid.UUID, operation func(tx pgx.Tx) error) error {
-	return s.withTransaction(ctx, func(tx pgx.Tx) error {
-		if err := lockOrganization(ctx, tx, organizationID); err != nil {
-			return err
-		}
-		return operation(tx)
-	})
 }
 
 // assignScreens stores the assignments and tells the screens and members. A
@@ -146,10 +134,4 @@ func discardScreenCues(ctx context.Context, tx pgx.Tx, organizationID uuid.UUID,
 		return err
 	}
 	return tx.SendBatch(ctx, writes).Close()
-}
-
-// lockOrganization orders the transactions that write several of its screens, which could otherwise deadlock.
-func lockOrganization(ctx context.Context, tx pgx.Tx, organizationID uuid.UUID) error {
-	_, err := tx.Exec(ctx, `SELECT FROM organizations WHERE id = $1 FOR NO KEY UPDATE`, organizationID)
-	return err
 }

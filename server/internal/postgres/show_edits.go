@@ -14,7 +14,7 @@ import (
 
 // UpdateShow edits a show and replaces its list of stages.
 func (s *Store) UpdateShow(ctx context.Context, organizationID, showID uuid.UUID, request api.UpdateShowRequest) (snapshot api.Snapshot, err error) {
-	err = s.withTransaction(ctx, func(tx pgx.Tx) error {
+	err = s.withOrganizationLock(ctx, organizationID, func(tx pgx.Tx) error {
 		oldPlan, err := lockPlan(ctx, tx, organizationID, showID)
 		if err != nil {
 			return err
@@ -41,7 +41,7 @@ func (s *Store) UpdateShow(ctx context.Context, organizationID, showID uuid.UUID
 
 // DeleteShow deletes a show that has no live set. Its screens lose their stage.
 func (s *Store) DeleteShow(ctx context.Context, organizationID, showID uuid.UUID) error {
-	return s.withTransaction(ctx, func(tx pgx.Tx) error {
+	return s.withOrganizationLock(ctx, organizationID, func(tx pgx.Tx) error {
 		plan, err := lockPlan(ctx, tx, organizationID, showID)
 		if err != nil {
 			return err
@@ -116,8 +116,9 @@ func queueStageNotices(ctx context.Context, tx pgx.Tx, writes *pgx.Batch, organi
 	var emergencies []api.Emergency
 	var helpRequests []api.HelpRequest
 	reads := &pgx.Batch{}
-	// The lock keeps a screen from being assigned to a stage between this read and its removal.
+	// The locks delay the creation and the use of a removed stage's pair codes, so that no screen is missed.
 	reads.Queue(`SELECT FROM stages WHERE id = ANY ($1) FOR UPDATE`, changes.removedIDs)
+	reads.Queue(`SELECT FROM screens WHERE stage_id = ANY ($1) FOR NO KEY UPDATE`, changes.removedIDs)
 	queueRows(reads, &screenIDs, pgx.RowTo[uuid.UUID],
 		`SELECT id FROM paired_screens WHERE stage_id = ANY ($1) OR stage_id = ANY ($2)`, changes.renamedIDs, changes.removedIDs)
 	queueRows(reads, &emergencies, scanEmergency,

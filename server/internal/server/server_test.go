@@ -34,10 +34,9 @@ func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
 func TestShutdownFinishesARunningRequest(t *testing.T) {
 	server := servertest.Start(t)
 	member := server.SignInNewMember(t)
-	unlockTable := server.LockTable(t, "members")
-	responses := make(chan servertest.Response, 1)
-	go func() { responses <- member.Send(t, "GET", "/screens", nil) }()
-	server.WaitUntilBlocked(t)
+	unlockTable := server.HoldLock(t, `LOCK TABLE members`)
+	responses := member.SendAsync(t, "GET", "/screens", nil)
+	server.WaitUntilBlocked(t, 1)
 
 	stopped := make(chan struct{})
 	go func() { server.Shutdown(); close(stopped) }()

@@ -33,22 +33,29 @@ func SendConcurrently(requestCount int, send func(index int) Response) map[api.E
 	return countsByCode
 }
 
-// LockTable blocks the server's queries on table until unlock is called or the test ends.
-func (s *Server) LockTable(t testing.TB, table string) (unlock func()) {
+// HoldLock runs sql in a transaction that lasts until unlock is called or the test ends.
+func (s *Server) HoldLock(t testing.TB, sql string, arguments ...any) (unlock func()) {
 	t.Helper()
 	tx, err := s.Store.Pool().Begin(t.Context())
 	require.NoError(t, err)
 	unlock = sync.OnceFunc(func() { require.NoError(t, tx.Rollback(context.WithoutCancel(t.Context()))) })
 	t.Cleanup(unlock)
-	_, err = tx.Exec(t.Context(), "LOCK TABLE "+table)
+	_, err = tx.Exec(t.Context(), sql, arguments...)
 	require.NoError(t, err)
 	return unlock
 }
 
-// WaitUntilBlocked returns once a query waits for a table that LockTable holds.
-func (s *Server) WaitUntilBlocked(t testing.TB) {
+// WaitUntilBlocked returns once at least queryCount queries wait for a lock.
+func (s *Server) WaitUntilBlocked(t testing.TB, queryCount int) {
 	t.Helper()
 	require.Eventually(t, func() bool {
-		return QueryValue[bool](t, s, `SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation')`)
+		return QueryValue[int](t, s, `SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`) >= queryCount
 	}, 20*time.Second, 10*time.Millisecond)
+}
+
+// SendAsync is Send in a goroutine.
+func (c *Client) SendAsync(t testing.TB, method, path string, body any) <-chan Response {
+	responses := make(chan Response, 1)
+	go func() { responses <- c.Send(t, method, path, body) }()
+	return responses
 }
