@@ -23,7 +23,7 @@ type limitWindow struct {
 
 const day = 24 * time.Hour
 
-// docs/deploying.md lists these values. The limits on a client are sized for a
+// docs/members.md lists these values. The limits on a client are sized for a
 // crew of 50 behind one venue address.
 var (
 	codesPerEmail = limitPolicy{"unused sign-in codes for this address", []limitWindow{

@@ -88,6 +88,14 @@ func TestProbingForAddressesIsLimitedPerClient(t *testing.T) {
 	require.Equal(t, codeCounts{api.ErrorCodeNotInvited: 300, api.ErrorCodeRateLimited: 5}, requestCodes(t, server, uninvitedEmail, 305))
 }
 
+func TestProbingForAddressesThroughVerificationIsLimitedPerClient(t *testing.T) {
+	server := servertest.Start(t)
+	counts := servertest.SendConcurrently(205, func(int) servertest.Response {
+		return postVerification(t, server, uninvitedEmail, "000000")
+	})
+	require.Equal(t, codeCounts{api.ErrorCodeNotInvited: 200, api.ErrorCodeRateLimited: 5}, counts)
+}
+
 func TestWrongCodesAreLimitedPerClient(t *testing.T) {
 	server, email := startWithInvitation(t)
 	code := server.RequestCode(t, email)

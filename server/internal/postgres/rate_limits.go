@@ -85,9 +85,9 @@ func refundRateLimits(ctx context.Context, tx pgx.Tx, limits []RateLimit) error 
 }
 
 // withGuessLimits runs guess in a transaction that holds the limits' counters,
-// so that concurrent guesses cannot exceed them. If guess returns
-// apierror.CodeInvalid or apierror.TooManyAttempts, the hit and guess's writes
-// are committed. Any other outcome costs no hit.
+// so that concurrent guesses cannot exceed them. If guess reports a wrong code or
+// an uninvited address, the hit and guess's writes are committed. Any other
+// outcome costs no hit.
 func (s *Store) withGuessLimits(ctx context.Context, limits []RateLimit, guess func(tx pgx.Tx) error) error {
 	var guessError error
 	err := s.withRateLimitTransaction(ctx, func(tx pgx.Tx) error {
@@ -98,7 +98,8 @@ func (s *Store) withGuessLimits(ctx context.Context, limits []RateLimit, guess f
 		switch {
 		case guessError == nil:
 			return refundRateLimits(ctx, tx, limits)
-		case errors.Is(guessError, apierror.CodeInvalid), errors.Is(guessError, apierror.TooManyAttempts):
+		case errors.Is(guessError, apierror.CodeInvalid), errors.Is(guessError, apierror.TooManyAttempts),
+			errors.Is(guessError, apierror.NotInvited):
 			return nil
 		default:
 			return guessError

@@ -27,7 +27,8 @@ func (s *Store) SaveSignInCode(ctx context.Context, memberID uuid.UUID, codeHash
 }
 
 // RedeemSignInCode spends the code whose hash is codeHash and creates a session.
-// A wrong code counts against the code's attempts and against guessLimits.
+// A wrong code counts against the code's attempts. It counts against guessLimits
+// too, as does an uninvited address.
 func (s *Store) RedeemSignInCode(ctx context.Context, email string, codeHash []byte, guessLimits []RateLimit) (member api.Member, sessionID uuid.UUID, err error) {
 	err = s.withGuessLimits(ctx, guessLimits, func(tx pgx.Tx) error {
 		member, err = scanActiveMember(tx.QueryRow(ctx, activeMemberQuery+` FOR NO KEY UPDATE OF m`, email))
