@@ -1,15 +1,13 @@
 package httpapi
 
 import (
+	"context"
 	"encoding/json"
 	"errors"
 	"fmt"
 	"net/http"
 	"runtime/debug"
 	"strconv"
-	"strings"
-
-	"github.com/getkin/kin-openapi/openapi3"
 
 	"setcall/server/internal/apierror"
 )
@@ -18,7 +16,8 @@ import (
 // apierror.Unavailable in its place.
 func (h *handler) writeError(w http.ResponseWriter, r *http.Request, err error) {
 	apiError, isExpected := apierror.From(err)
-	if !isExpected {
+	// The request's context is canceled when its client disconnects.
+	if !isExpected && !errors.Is(r.Context().Err(), context.Canceled) {
 		h.logger.ErrorContext(r.Context(), "request failed", "error", err)
 	}
 	if seconds := apiError.Body.RetryAfterSeconds; seconds != nil {
@@ -43,15 +42,7 @@ func convertRequestError(err error) *apierror.Error {
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return apierror.TooLarge.WithMessage("request body must be at most %d KiB", sizeError.Limit/1024)
 	}
-	// A SchemaError's own text repeats the schema and the whole value.
-	if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok {
-		field := strings.Join(schemaError.JSONPointer(), ".")
-		if field == "" {
-			return apierror.InvalidInput.WithMessage("%s", schemaError.Reason)
-		}
-		return apierror.InvalidInput.WithMessage("%s: %s", field, schemaError.Reason).WithField(field)
-	}
-	return apierror.InvalidInput.WithMessage("%.300s", err.Error())
+	return apierror.FromValidationError(err)
 }
 
 func (h *handler) recoverPanic(next http.Handler) http.Handler {

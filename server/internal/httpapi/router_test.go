@@ -1,10 +1,13 @@
 package httpapi_test
 
 import (
+	"context"
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"setcall/server/internal/apierror"
@@ -32,10 +35,31 @@ func TestSchemaErrorNamesTheField(t *testing.T) {
 	}
 }
 
-func TestMalformedIDIsInvalidInput(t *testing.T) {
+func TestMalformedIDInThePathIsInvalidInput(t *testing.T) {
+	servertest.Start(t).SignInNewMember(t).Send(t, "DELETE", "/screens/left", nil).RequireError(t, apierror.InvalidInput)
+}
+
+func TestMalformedValueNamesItsFieldAndTheExpectedFormat(t *testing.T) {
 	member := servertest.Start(t).SignInNewMember(t)
-	member.Send(t, "DELETE", "/screens/left", nil).RequireError(t, apierror.InvalidInput)
-	member.Send(t, "POST", "/screens/pair-codes", servertest.JSON{"stageId": "main", "role": "board", "name": "Left"}).RequireError(t, apierror.InvalidInput)
+	screenBody := servertest.JSON{"stageId": "main", "role": "board", "name": "Left"}
+	for name, testCase := range map[string]struct {
+		method, path                  string
+		body                          servertest.JSON
+		expectedField, expectedFormat string
+	}{
+		"id":          {"POST", "/screens/pair-codes", screenBody, "stageId", "UUID"},
+		"nullable id": {"PUT", "/screens/" + uuid.NewString(), screenBody, "stageId", "UUID"},
+		"date": {
+			"POST", "/shows", servertest.JSON{"name": "Friday", "date": "2030-02-30", "timeZone": "UTC", "stageNames": []string{"Main"}},
+			"date", "2030-07-05",
+		},
+	} {
+		t.Run(name, func(t *testing.T) {
+			body := member.Send(t, testCase.method, testCase.path, testCase.body).RequireError(t, apierror.InvalidInput)
+			require.Equal(t, &testCase.expectedField, body.Field, body.Message)
+			require.Contains(t, body.Message, testCase.expectedFormat)
+		})
+	}
 }
 
 func TestOversizedBodyIsRefusedWithTheLimit(t *testing.T) {
@@ -57,4 +81,28 @@ func TestFailureIsLoggedWithTheResponsesRequestID(t *testing.T) {
 	response := server.NewClient("").Send(t, "POST", "/auth/code", servertest.JSON{"email": "a@example.test"})
 	response.RequireStatus(t, http.StatusServiceUnavailable)
 	require.Regexp(t, `"msg":"request failed".*rate_limits.*"requestId":"`+response.Header.Get("X-Request-Id")+`"`, server.GetLog())
+}
+
+func TestClientDisconnectionIsNotLoggedAsAFailure(t *testing.T) {
+	server := servertest.Start(t)
+	server.HoldLock(t, `LOCK TABLE rate_limits`)
+	ctx, cancel := context.WithCancel(t.Context())
+	request, err := http.NewRequestWithContext(ctx, "POST", server.URL+"/auth/code", strings.NewReader(`{"email": "a@example.test"}`))
+	require.NoError(t, err)
+	request.Header.Set("Content-Type", "application/json")
+	results := make(chan error, 1)
+	go func() {
+		response, err := http.DefaultClient.Do(request)
+		if err == nil {
+			err = response.Body.Close()
+		}
+		results <- err
+	}()
+	server.WaitUntilBlocked(t, 1)
+
+	cancel()
+
+	require.ErrorIs(t, <-results, context.Canceled)
+	require.Eventually(t, func() bool { return strings.Contains(server.GetLog(), "POST /auth/code") }, 20*time.Second, 10*time.Millisecond)
+	require.NotContains(t, server.GetLog(), `"level":"ERROR"`)
 }
