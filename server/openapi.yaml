@@ -1371,6 +1371,7 @@ components:
         text:
           allOf:
             - { $ref: "#/components/schemas/ShortText" }
+          nullable: true
           description: "`custom` only."
         setId:
           allOf:

@@ -22,7 +22,8 @@ export function isLaterCue(cue: Cue, other: Cue | null | undefined): boolean {
 
 /** Only a custom cue keeps its text, and only a text cue keeps its set. */
 export function createCue(payload: CueSend, actor: Actor): RuleResult<Cue> {
-  const { kind, text = "", setId = null, screenId = null } = payload;
+  const { kind, setId = null, screenId = null } = payload;
+  const text = payload.text ?? "";
   if (kind === "custom" && getTextError(text, MAX_SHORT_TEXT_LENGTH))
     return reject("invalid_input");
   if (isTextCueKind(kind) && screenId !== null) return reject("invalid_input");

@@ -221,7 +221,7 @@ export const actionSchema: z.ZodType<Action> = z.discriminatedUnion("name", [
   createActionSchema("cue.send", {
     stageId: id,
     kind: cueKind,
-    text: text.optional(),
+    text: text.nullish(),
     setId: id.nullish(),
     screenId: id.nullish(),
   }),
