@@ -20,9 +20,6 @@ func StageRoom(stageID uuid.UUID) Room { return newRoom("stage", stageID) }
 // ScreenRoom holds the sockets of one screen.
 func ScreenRoom(screenID uuid.UUID) Room { return newRoom("screen", screenID) }
 
-// MemberRoom holds the sockets of all of a member's sessions.
-func MemberRoom(memberID uuid.UUID) Room { return newRoom("member", memberID) }
-
 // SessionRoom holds the sockets of one session.
 func SessionRoom(sessionID uuid.UUID) Room { return newRoom("session", sessionID) }
 

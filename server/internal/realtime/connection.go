@@ -43,7 +43,6 @@ func (c *connection) getIdentityRooms() []broadcast.Room {
 	}
 	return []broadcast.Room{
 		broadcast.OrganizationRoom(c.principal.OrganizationID),
-		broadcast.MemberRoom(c.principal.ID),
 		broadcast.SessionRoom(c.principal.SessionID),
 	}
 }

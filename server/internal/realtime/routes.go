@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"runtime/debug"
 	"slices"
-	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/oapi-codegen/runtime"
@@ -56,7 +55,7 @@ func bindPayload[Payload any](handle func(context.Context, *connection, Payload)
 	return func(ctx context.Context, c *connection, value any) (any, error) {
 		var payload Payload
 		if err := runtime.BindJSONValue(value, &payload); err != nil {
-			return nil, apierror.InvalidInput.WithMessage("payload is invalid: %.200s", err.Error())
+			return nil, apierror.FromValidationError(err)
 		}
 		return handle(ctx, c, payload)
 	}
@@ -125,28 +124,10 @@ func (s *Server) runRoute(c *connection, name string, payload any) (reply any, e
 	}
 	if eventRoute.schema != nil {
 		if err := eventRoute.schema.VisitJSON(payload); err != nil {
-			return nil, describeSchemaError(err)
+			return nil, apierror.FromValidationError(err)
 		}
 	}
 	ctx, cancel := context.WithTimeout(context.Background(), databaseTimeout)
 	defer cancel()
 	return eventRoute.handle(ctx, c, payload)
-}
-
-// describeSchemaError names the field and the rule, and omits the value.
-func describeSchemaError(err error) error {
-	var path []string
-	reason := "does not match its schema"
-	// An allOf failure wraps the error of the schema inside it.
-	for {
-		schemaError, isSchemaError := errors.AsType[*openapi3.SchemaError](err)
-		if !isSchemaError {
-			break
-		}
-		if pointer := schemaError.JSONPointer(); len(pointer) > len(path) {
-			path = pointer
-		}
-		reason, err = schemaError.Reason, schemaError.Origin
-	}
-	return apierror.InvalidInput.WithMessage("%s: %.200s", strings.Join(append([]string{"payload"}, path...), "."), reason)
 }
