@@ -39,7 +39,7 @@ const importZones = [
 ];
 
 const phoneOnlyPackages = [
-  "@notifee/react-native",
+  "react-native-notify-kit",
   "@react-native-async-storage/async-storage",
   "@react-native-community/netinfo",
   "@react-native-documents/picker",

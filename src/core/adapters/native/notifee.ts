@@ -10,7 +10,7 @@ import notifee, {
   EventType,
   type Notification,
   TriggerType,
-} from "@notifee/react-native";
+} from "react-native-notify-kit";
 import { Linking, Platform } from "react-native";
 
 import { i18n } from "../../i18n";
