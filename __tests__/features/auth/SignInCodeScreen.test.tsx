@@ -148,3 +148,41 @@ test("Use a different address returns to the address as it was typed", async () 
     MEMBER.email,
   );
 });
+
+test("expiry replaces the message about a wrong code", async () => {
+  const { enterCode, server } = await openCodeStep();
+  server.routes[VERIFY_CODE_ROUTE] = createRefusal({
+    code: "code_invalid",
+    attemptsLeft: 4,
+  });
+  await enterCode("407219");
+
+  await advanceTime(600_000);
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/has expired/);
+});
+
+test("typing does not remove the message that the code has ended", async () => {
+  const { enterCode, server } = await openCodeStep();
+  server.routes[VERIFY_CODE_ROUTE] = createRefusal({
+    code: "too_many_attempts",
+  });
+  await enterCode("407219");
+
+  await enterCode("4");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/Too many wrong/);
+});
+
+test("a new code removes the message that the old one has ended", async () => {
+  const { enterCode, pressButton, server } = await openCodeStep();
+  server.routes[VERIFY_CODE_ROUTE] = createRefusal({
+    code: "too_many_attempts",
+  });
+  await enterCode("407219");
+  await advanceTime(30_000);
+
+  await pressButton("Send a new code");
+
+  expect(screen.queryByText(/Too many wrong/)).not.toBeOnTheScreen();
+});

@@ -10,11 +10,11 @@ import {
 
 const getEmailField = () => screen.getByLabelText("E-mail address");
 
-async function reachRateLimit() {
+async function reachRateLimit(retryAfterSeconds = 90) {
   const step = await openEmailStep();
   step.server.routes[REQUEST_CODE_ROUTE] = createRefusal({
     code: "rate_limited",
-    retryAfterSeconds: 90,
+    retryAfterSeconds,
   });
   await step.submitEmail(MEMBER.email);
   return step;
@@ -114,6 +114,12 @@ test("a rate limit counts its wait down on the disabled button", async () => {
     screen.getByRole("button", { name: "Try again in 1:20" }),
   ).toBeDisabled();
   expect(screen.getByRole("alert")).toHaveTextContent(/in 2 minutes/);
+});
+
+test("a daily rate limit gives its wait in hours", async () => {
+  await reachRateLimit(82_000);
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/in 23 hours/);
 });
 
 test("the end of a rate limit enables the button and removes the error", async () => {

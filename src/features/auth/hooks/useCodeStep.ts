@@ -28,14 +28,17 @@ export function useCodeStep(email: string, initialSentAtMs?: number) {
     resending.failure?.retryAtMs ?? (sentAtMs && sentAtMs + RESEND_DELAY_MS),
   );
   const hasTimedOut = sentAtMs !== undefined && expirySeconds === 0;
-  const codeFailure: SignInFailure | null =
-    verification.failure ?? (hasTimedOut ? { kind: "expired" } : null);
+  const codeFailure: SignInFailure | null = hasTimedOut
+    ? { kind: "expired" }
+    : verification.failure;
   const isCodeEnded =
     codeFailure?.kind === "expired" || codeFailure?.kind === "tooManyAttempts";
 
   function changeCode(value: string) {
     setCode(value);
-    verification.setFailure(null);
+    if (!isCodeEnded) {
+      verification.setFailure(null);
+    }
   }
 
   async function verifyCode(value: string) {
@@ -52,7 +55,8 @@ export function useCodeStep(email: string, initialSentAtMs?: number) {
     return resending.runRequest(async () => {
       await api.requestSignInCode({ email });
       setSentAtMs(adapters.clock.getWallTimeMs());
-      changeCode("");
+      setCode("");
+      verification.setFailure(null);
       showToast({ message: t("code.resent") });
     });
   }

@@ -12,7 +12,7 @@ import { useFailureMessage } from "../hooks/useFailureMessage";
 import { useSignInRequest } from "../hooks/useSignInRequest";
 import { isRetryable } from "../signInFailure";
 
-/** Catches slips only. The server decides whether an address is valid. */
+/** Detects only typing errors. The server decides whether an address is valid. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+$/;
 
 export function SignInScreen() {
