@@ -27,6 +27,8 @@ function openSocket(
 
   function close(): void {
     socket.off().offAny();
+    // A request made after the ping expired is buffered, and a disconnect rejects only unbuffered ones.
+    socket.sendBuffer = [];
     socket.disconnect();
   }
 
