@@ -13,7 +13,11 @@ import {
   SHOW_ID,
 } from "../../support/builders";
 import type { TestDevice } from "../../support/createTestDevice";
-import { advanceTime, createTestShow } from "../../support/createTestShow";
+import {
+  advanceTime,
+  createTestShow,
+  getScreenContent,
+} from "../../support/createTestShow";
 
 const LINK_SETUP_MS = 3000;
 const DELIVERY_MS = 20;
@@ -159,4 +163,24 @@ test("a listener that failed starts later with no network change", async () => {
   bluetooth.listen = listen;
   await advanceTime(45_000);
   expect(monitor.read(operatorLinkCountAtom)).toBe(2);
+});
+
+test("a snapshot in transit does not remove an emergency that the link has delivered since", async () => {
+  operator.uplink.restore();
+  monitor.uplink.restore();
+  monitor.uplink.latencyMs = 200;
+  await advanceTime(LINK_SETUP_MS * 2);
+  monitor.services.sync.refresh();
+  await advanceTime(250);
+  show.server.sendAction({
+    name: "emergency.raise",
+    payload: {
+      showId: SHOW_ID,
+      emergencyId: "lightning",
+      stageId: null,
+      text: "Stop",
+    },
+  });
+  await advanceTime(170);
+  expect(getScreenContent(monitor).emergencies).toHaveLength(1);
 });

@@ -1,4 +1,5 @@
 import { applyEvent, type ServerEvent } from "../../models/applyEvent";
+import { mergeEmergency } from "../../models/mergeRecords";
 import {
   EMPTY_SHOW_STATE,
   findStage,
@@ -22,8 +23,8 @@ export interface ConfirmedState {
   waitUntilStored(): Promise<void>;
 }
 
-/** The local link can deliver a newer stage while the server's snapshot is in transit. */
-function keepNewerStages(
+/** The local link can deliver a newer stage or an emergency while the server's snapshot is in transit. */
+function keepNewerRecords(
   fetchedState: ShowState,
   currentState: ShowState,
   stateAtRequest: ShowState,
@@ -37,7 +38,9 @@ function keepNewerStages(
       ? currentStage
       : stage;
   });
-  return { ...fetchedState, stages };
+  return currentState.emergencies
+    .filter((emergency) => !stateAtRequest.emergencies.includes(emergency))
+    .reduce(mergeEmergency, { ...fetchedState, stages });
 }
 
 /** Keeps `confirmedStateAtom` equal to the server's state, and stored. */
@@ -71,7 +74,7 @@ export function createConfirmedState(
         const events: ServerEvent[] = (bufferedEvents = []);
         const applyFetched = await fetchState();
         store.set(confirmedStateAtom, (state) =>
-          keepNewerStages(applyFetched(state), state, stateAtRequest),
+          keepNewerRecords(applyFetched(state), state, stateAtRequest),
         );
         bufferedEvents = null;
         events.forEach(receiveEvent);
