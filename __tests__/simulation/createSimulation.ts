@@ -2,7 +2,11 @@ import { pendingActionsAtom } from "../../src/core/state/queue";
 import { ownScreenAtom } from "../../src/core/state/session";
 import { drawnStateAtom } from "../../src/core/state/show";
 import type { TestDevice } from "../support/createTestDevice";
-import { createTestShow, reportDrawnContent } from "../support/createTestShow";
+import {
+  createTestShow,
+  getScreenContent,
+  reportDrawnContent,
+} from "../support/createTestShow";
 import type { Random } from "../support/randomActions";
 
 type Device = TestDevice & { host: string };
@@ -44,6 +48,8 @@ function createHistory() {
     revisions: new Map<string, number>(),
     /** As host and emergency id. */
     clearedEmergencyKeys: new Set<string>(),
+    /** By host. */
+    activeEmergencyIds: new Map<string, string[]>(),
     /** Each moment at which a device drew older state than it had drawn before. */
     regressions: [] as string[],
   };
@@ -52,8 +58,11 @@ function createHistory() {
 type History = ReturnType<typeof createHistory>;
 
 function recordDrawnState(device: Device, history: History): void {
-  const { stages, emergencies, clearedEmergencyIds } =
-    device.read(drawnStateAtom);
+  const state = device.read(drawnStateAtom);
+  const { stages, clearedEmergencyIds } = state;
+  const { emergencies } = device.read(ownScreenAtom)
+    ? getScreenContent(device)
+    : state;
   const getKey = (id: string) => `${device.host} ${id}`;
   for (const { id, revision } of stages) {
     if (revision < (history.revisions.get(getKey(id)) ?? 0))
@@ -64,6 +73,12 @@ function recordDrawnState(device: Device, history: History): void {
     if (history.clearedEmergencyKeys.has(getKey(id)))
       history.regressions.push(`${getKey(id)} is active after its clear`);
   }
+  const activeIds = emergencies.map(({ id }) => id);
+  for (const id of history.activeEmergencyIds.get(device.host) ?? []) {
+    if (!activeIds.includes(id) && !clearedEmergencyIds.includes(id))
+      history.regressions.push(`${getKey(id)} is gone without a clear`);
+  }
+  history.activeEmergencyIds.set(device.host, activeIds);
   clearedEmergencyIds.forEach((id) =>
     history.clearedEmergencyKeys.add(getKey(id)),
   );

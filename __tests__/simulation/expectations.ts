@@ -17,6 +17,7 @@ import type { Simulation } from "./createSimulation";
 
 /** A wall-clock change of less than 500 ms waits for the next sample, and a run can have several. */
 const MAX_CLOCK_ERROR_MS = 1000;
+const SLOWEST_ROUND_TRIP_MS = 3000;
 const LOCAL_DELIVERY_MS = 1000;
 
 const getHelpStates = (requests: HelpRequest[]) =>
@@ -101,6 +102,8 @@ export async function expectLocalLinksRecovered({
   screens,
 }: Simulation): Promise<void> {
   devices.forEach(({ uplink }) => uplink.cut());
+  // The screens' new statuses would otherwise be what triggers the delivery.
+  await advanceTime(SLOWEST_ROUND_TRIP_MS);
   for (const { services, host } of operators)
     await services.sync.sendAction({
       name: "emergency.raise",
