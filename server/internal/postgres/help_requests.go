@@ -63,6 +63,10 @@ func (s *Store) CreateHelpRequest(ctx context.Context, actor Actor, create api.H
 	if err != nil {
 		return nil, err
 	}
+	// Checked before applyAction, which would log the whole text that a screen sent.
+	if create.Reason, err = show.NormalizeText("reason", create.Reason, show.MaxShortTextLength); err != nil {
+		return nil, err
+	}
 	var origin *helpOrigin
 	var knownRequests []api.HelpRequest
 	return s.applyAction(ctx, actor, action{
@@ -78,11 +82,6 @@ func (s *Store) CreateHelpRequest(ctx context.Context, actor Actor, create api.H
 			if origin == nil {
 				return outcome{}, apierror.NotFound.WithMessage("screen %s does not exist", screenID)
 			}
-			reason, err := show.NormalizeText("reason", create.Reason, show.MaxShortTextLength)
-			if err != nil {
-				return outcome{}, err
-			}
-			create.Reason = reason
 			existing, err := show.FindEquivalentHelpRequest(knownRequests, screenID, create)
 			if err != nil {
 				return outcome{}, err

@@ -3,6 +3,7 @@ package postgres_test
 import (
 	"fmt"
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -13,6 +14,7 @@ import (
 	"setcall/server/internal/apierror"
 	"setcall/server/internal/instant"
 	"setcall/server/internal/postgres"
+	"setcall/server/internal/servertest"
 )
 
 func newHelpRequestCreate(reason string) api.HelpRequestCreate {
@@ -191,4 +193,13 @@ func TestAnotherOrganizationCannotMarkARequestDelivered(t *testing.T) {
 	require.ErrorIs(t, f.Store.MarkHelpRequestDelivered(t.Context(), f.CreateOrganization(t), request.ID), apierror.NotFound)
 
 	assert.False(t, f.getMemberHello().HelpRequests[0].IsDelivered)
+}
+
+func TestScreenCannotFillTheActionLogWithAnOversizedReason(t *testing.T) {
+	f := createShowFixture(t)
+
+	_, err := f.sendHelpRequest(f.pairMonitor(f.mainID), newHelpRequestCreate(strings.Repeat("a", 100_000)))
+
+	require.ErrorIs(t, err, apierror.InvalidInput)
+	assert.Zero(t, servertest.QueryValue[int](t, f.Server, `SELECT count(*) FROM action_log`))
 }
