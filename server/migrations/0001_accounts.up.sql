@@ -38,7 +38,7 @@ CREATE TABLE rate_limits (
 );
 
 -- A row is created with its pair code. It outlives unpairing until the spent
--- code is forgotten.
+-- code is deleted.
 CREATE TABLE screens (
     id              uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     org_id          uuid NOT NULL REFERENCES organizations,
@@ -51,7 +51,7 @@ CREATE TABLE screens (
     unpaired_at     timestamptz,
     last_seen       timestamptz NOT NULL DEFAULT now(),
     link            text NOT NULL DEFAULT 'offline' CHECK (link IN ('internet', 'local', 'offline')),
-    -- Reports are only stored and forwarded, so json spares two conversions.
+    -- Reports are only stored and forwarded, so json avoids two conversions.
     showing         json,
     -- gen_random_uuid is the only cryptographic random source that needs no extension.
     link_key        text NOT NULL

@@ -22,24 +22,24 @@ type Error struct {
 
 // The catalog. errors.Is matches by code.
 var (
-	InvalidInput    = define(http.StatusBadRequest, api.ErrorCodeInvalidInput, "The request is invalid.")
-	Unauthorized    = define(http.StatusUnauthorized, api.ErrorCodeUnauthorized, "Sign in to continue.")
-	Forbidden       = define(http.StatusForbidden, api.ErrorCodeForbidden, "This device is not allowed to do that.")
-	NotFound        = define(http.StatusNotFound, api.ErrorCodeNotFound, "Not found.")
-	Stale           = define(http.StatusConflict, api.ErrorCodeStale, "Changed by another operator.")
-	InvalidState    = define(http.StatusConflict, api.ErrorCodeInvalidState, "That is not possible in the current state.")
-	TooLarge        = define(http.StatusRequestEntityTooLarge, api.ErrorCodeTooLarge, "The request is too large.")
-	RateLimited     = define(http.StatusTooManyRequests, api.ErrorCodeRateLimited, "Too many requests. Try again later.")
-	Unavailable     = define(http.StatusServiceUnavailable, api.ErrorCodeUnavailable, "The server is unavailable. Try again.")
-	NotInvited      = define(http.StatusForbidden, api.ErrorCodeNotInvited, "This account is invite-only; ask your organization admin.")
-	MailFailed      = define(http.StatusBadGateway, api.ErrorCodeMailFailed, "The code could not be sent. Try again.")
-	CodeInvalid     = define(http.StatusBadRequest, api.ErrorCodeCodeInvalid, "That code is not correct.")
-	CodeExpired     = define(http.StatusGone, api.ErrorCodeCodeExpired, "That code has expired. Get a new one.")
-	CodeUsed        = define(http.StatusConflict, api.ErrorCodeCodeUsed, "That code has already been used. Get a new one.")
-	TooManyAttempts = define(http.StatusTooManyRequests, api.ErrorCodeTooManyAttempts, "Too many wrong attempts. Get a new code.")
+	InvalidInput    = defineError(http.StatusBadRequest, api.ErrorCodeInvalidInput, "The request is invalid.")
+	Unauthorized    = defineError(http.StatusUnauthorized, api.ErrorCodeUnauthorized, "Sign in to continue.")
+	Forbidden       = defineError(http.StatusForbidden, api.ErrorCodeForbidden, "This device is not allowed to do that.")
+	NotFound        = defineError(http.StatusNotFound, api.ErrorCodeNotFound, "Not found.")
+	Stale           = defineError(http.StatusConflict, api.ErrorCodeStale, "Changed by another operator.")
+	InvalidState    = defineError(http.StatusConflict, api.ErrorCodeInvalidState, "That is not possible in the current state.")
+	TooLarge        = defineError(http.StatusRequestEntityTooLarge, api.ErrorCodeTooLarge, "The request is too large.")
+	RateLimited     = defineError(http.StatusTooManyRequests, api.ErrorCodeRateLimited, "Too many requests. Try again later.")
+	Unavailable     = defineError(http.StatusServiceUnavailable, api.ErrorCodeUnavailable, "The server is unavailable. Try again.")
+	NotInvited      = defineError(http.StatusForbidden, api.ErrorCodeNotInvited, "This account is invite-only; ask your organization admin.")
+	MailFailed      = defineError(http.StatusBadGateway, api.ErrorCodeMailFailed, "The code could not be sent. Try again.")
+	CodeInvalid     = defineError(http.StatusBadRequest, api.ErrorCodeCodeInvalid, "That code is not correct.")
+	CodeExpired     = defineError(http.StatusGone, api.ErrorCodeCodeExpired, "That code has expired. Get a new one.")
+	CodeUsed        = defineError(http.StatusConflict, api.ErrorCodeCodeUsed, "That code has already been used. Get a new one.")
+	TooManyAttempts = defineError(http.StatusTooManyRequests, api.ErrorCodeTooManyAttempts, "Too many wrong attempts. Get a new code.")
 )
 
-func define(status int, code api.ErrorCode, message string) *Error {
+func defineError(status int, code api.ErrorCode, message string) *Error {
 	return &Error{Status: status, Body: api.Error{Code: code, Message: message}}
 }
 

@@ -56,7 +56,7 @@ func TestUsedCodesDoNotCountAgainstTheAddress(t *testing.T) {
 	postCodeRequest(t, server.NewClient(""), email).RequireStatus(t, http.StatusNoContent)
 }
 
-func TestSMTPOutageDoesNotLockTheAddressOut(t *testing.T) {
+func TestSMTPOutageDoesNotExhaustTheAddressLimit(t *testing.T) {
 	server, email := startWithInvitation(t)
 	server.Inbox.IsRefusing.Store(true)
 	require.Equal(t, codeCounts{api.ErrorCodeMailFailed: 10}, requestCodes(t, server, email, 10))
@@ -83,12 +83,12 @@ func TestCrewOfFiftySignsInTogetherFromOneAddress(t *testing.T) {
 	}))
 }
 
-func TestProbingForAddressesIsLimitedPerClient(t *testing.T) {
+func TestAddressEnumerationIsLimitedPerClient(t *testing.T) {
 	server := servertest.Start(t)
 	require.Equal(t, codeCounts{api.ErrorCodeNotInvited: 300, api.ErrorCodeRateLimited: 5}, requestCodes(t, server, uninvitedEmail, 305))
 }
 
-func TestProbingForAddressesThroughVerificationIsLimitedPerClient(t *testing.T) {
+func TestAddressEnumerationThroughVerificationIsLimitedPerClient(t *testing.T) {
 	server := servertest.Start(t)
 	counts := servertest.SendConcurrently(205, func(int) servertest.Response {
 		return postVerification(t, server, uninvitedEmail, "000000")

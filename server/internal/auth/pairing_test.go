@@ -92,7 +92,7 @@ func TestLivePairCodeIsNotIssuedAgain(t *testing.T) {
 	require.ErrorIs(t, err, postgres.ErrPairCodeTaken)
 }
 
-func TestVenuePairsFiftyScreensFromOneAddressWithATypoEach(t *testing.T) {
+func TestVenuePairsFiftyScreensFromOneAddressWithOneWrongCodeEach(t *testing.T) {
 	fixture := newPairingFixture(t)
 	servertest.SendConcurrently(50, func(int) servertest.Response { return postPairing(t, fixture.device, getWrongCode(fixture.Code)) })
 	codes := make([]string, 50)

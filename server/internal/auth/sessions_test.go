@@ -108,7 +108,7 @@ func TestSignOutOthersKeepsTheCallingSession(t *testing.T) {
 	member.Send(t, "GET", "/screens", nil).RequireStatus(t, http.StatusOK)
 }
 
-func TestReactivationDoesNotReviveOldSessions(t *testing.T) {
+func TestReactivationDoesNotRestoreOldSessions(t *testing.T) {
 	server := servertest.Start(t)
 	member := server.SignInNewMember(t)
 	sessionEndings["deactivation"].end(t, server, member)
@@ -131,7 +131,7 @@ func TestUseRenewsASession(t *testing.T) {
 	require.InDelta(t, 30, getSessionDaysLeft(t, server), 0.01)
 }
 
-func TestUseDoesNotReviveAnExpiredSession(t *testing.T) {
+func TestUseDoesNotRestoreAnExpiredSession(t *testing.T) {
 	server := servertest.Start(t)
 	member := server.SignInNewMember(t)
 	server.Exec(t, `UPDATE sessions SET expires_at = now()`)

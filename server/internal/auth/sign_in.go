@@ -16,7 +16,7 @@ func (s *Service) RequestSignInCode(ctx context.Context, client netip.Addr, emai
 	if err != nil {
 		return err
 	}
-	// Counted before the lookup, so that probing for invited addresses is limited too.
+	// Counted before the lookup, so that enumeration of invited addresses is limited too.
 	if err := s.store.ConsumeRateLimits(ctx, codesPerClient.getClientLimits(client)); err != nil {
 		return err
 	}
@@ -37,11 +37,11 @@ func (s *Service) RequestSignInCode(ctx context.Context, client netip.Addr, emai
 		return err
 	}
 
-	// A client that disconnects now must not leave a delivered code unsaved, nor earn a refund.
+	// A client that disconnects now must not leave a delivered code unsaved, nor get a refund.
 	ctx = context.WithoutCancel(ctx)
 	if err := s.mailer.SendSignInCode(ctx, member, code, postgres.CodeLifetime); err != nil {
 		s.logger.ErrorContext(ctx, "send sign-in code", "memberId", member.ID, "error", err)
-		// Retries during an SMTP outage must not lock the member out afterwards.
+		// Retries during an SMTP outage must not exhaust the address's limit.
 		s.refundLimits(ctx, emailLimits)
 		return apierror.MailFailed
 	}
@@ -64,7 +64,7 @@ func (s *Service) VerifySignInCode(ctx context.Context, client netip.Addr, email
 	if err != nil {
 		return "", api.Member{}, err
 	}
-	// A code that led to a sign-in was neither flooding nor guessing.
+	// Only unused codes count against the limits.
 	s.refundLimits(ctx, append(codesPerClient.getClientLimits(client), codesPerEmail.getLimits(email)...))
 	token, err = s.signToken(sessionTokenKind, sessionID)
 	return token, member, err

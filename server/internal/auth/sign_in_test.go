@@ -105,7 +105,7 @@ func TestNewCodeReplacesTheOldOne(t *testing.T) {
 	postVerification(t, server, email, oldCode).RequireError(t, apierror.CodeInvalid)
 }
 
-func TestStoredHashIsUselessWithoutTheSecret(t *testing.T) {
+func TestStoredHashDependsOnTheSecret(t *testing.T) {
 	server, email := startWithInvitation(t)
 	peer := server.StartPeer(t, func(settings *config.Server) { settings.TokenSecret += "other" })
 	postVerification(t, peer, email, server.RequestCode(t, email)).RequireError(t, apierror.CodeInvalid)

@@ -83,7 +83,7 @@ func TestScreenCanBeLeftWithoutAStage(t *testing.T) {
 	require.Nil(t, servertest.Decode[api.PairedScreen](t, f.putScreen(t, "Spare", nil), http.StatusOK).StageID)
 }
 
-func TestReassignedScreenIsToldAndGetsOnlyItsNewStage(t *testing.T) {
+func TestReassignedScreenIsNotifiedAndGetsOnlyItsNewStage(t *testing.T) {
 	f := newScreenFixture(t)
 	socket := sockettest.Connect(t, f.server.URL, f.screen.Token)
 	f.putScreen(t, "Bar", &f.tentID).RequireStatus(t, http.StatusOK)

@@ -32,10 +32,10 @@ type action struct {
 	// showIDSQL is an SQL expression for the show to lock, in which $2 is targetID.
 	showIDSQL string
 	targetID  uuid.UUID
-	// queueReads queues the queries whose results decide needs. They run under the lock.
+	// queueReads queues the queries whose results decideOutcome needs. They run under the lock.
 	queueReads func(reads *pgx.Batch)
-	// decide queues the action's writes. A catalog error rejects the action and discards them.
-	decide func(scope actionScope, writes *pgx.Batch) (outcome, error)
+	// decideOutcome queues the action's writes. A catalog error rejects the action and discards them.
+	decideOutcome func(scope actionScope, writes *pgx.Batch) (outcome, error)
 }
 
 // actionScope is what every action knows once it holds the lock.
@@ -136,14 +136,14 @@ func commitAction(ctx context.Context, conn *pgxpool.Conn, actor Actor, action a
 	}
 	result := actionResult{events: []api.ServerEvent{}}
 	writes := &pgx.Batch{}
-	decided, err := action.decide(scope, writes)
+	decision, err := action.decideOutcome(scope, writes)
 	if rejection, isRejected := errors.AsType[*apierror.Error](err); isRejected {
-		writes, decided = &pgx.Batch{}, outcome{}
+		writes, decision = &pgx.Batch{}, outcome{}
 		result.errorCode, result.errorMessage = &rejection.Body.Code, &rejection.Body.Message
 	} else if err != nil {
 		return result, err
 	}
-	for _, event := range decided.events {
+	for _, event := range decision.events {
 		result.events = append(result.events, api.ServerEvent{Name: event.Name, Payload: event.Payload})
 	}
 
@@ -151,14 +151,14 @@ func commitAction(ctx context.Context, conn *pgxpool.Conn, actor Actor, action a
 	if scope.show != nil {
 		showID = &scope.show.ID
 	}
-	writes.Queue(insertLogSQL, actor.OrganizationID, showID, decided.stageID, actor.ID, scope.actorName, action.id,
+	writes.Queue(insertLogSQL, actor.OrganizationID, showID, decision.stageID, actor.ID, scope.actorName, action.id,
 		action.name, action.payload, *action.issuedAt, scope.now, result.errorCode, result.errorMessage, result.events,
-		decided.oldSets, decided.newSets)
-	if decided.hasListChanged {
-		decided.events = append(decided.events, newShowsChangedEvent(actor.OrganizationID))
+		decision.oldSets, decision.newSets)
+	if decision.hasListChanged {
+		decision.events = append(decision.events, newShowsChangedEvent(actor.OrganizationID))
 	}
-	if len(decided.events) > 0 && !decided.isUnchanged {
-		if err := broadcast.Queue(writes, broadcast.Message{Events: decided.events}); err != nil {
+	if len(decision.events) > 0 && !decision.isUnchanged {
+		if err := broadcast.Queue(writes, broadcast.Message{Events: decision.events}); err != nil {
 			return result, err
 		}
 	}
@@ -171,12 +171,12 @@ func (s *Store) applyMemberAction(ctx context.Context, actor Actor, memberAction
 	if actor.IsScreen {
 		return nil, apierror.Forbidden.WithMessage("a screen cannot send %s", memberAction.name)
 	}
-	decide := memberAction.decide
-	memberAction.decide = func(scope actionScope, writes *pgx.Batch) (outcome, error) {
+	decideOutcome := memberAction.decideOutcome
+	memberAction.decideOutcome = func(scope actionScope, writes *pgx.Batch) (outcome, error) {
 		if scope.show == nil {
 			return outcome{}, apierror.NotFound
 		}
-		return decide(scope, writes)
+		return decideOutcome(scope, writes)
 	}
 	return s.applyAction(ctx, actor, memberAction)
 }

@@ -16,7 +16,7 @@ type batchSender interface {
 // transactionStatusIdle is PostgreSQL's status of a connection outside a transaction.
 const transactionStatusIdle = 'I'
 
-// withBatchTransaction lends a connection to a function whose batches hold their
+// withBatchTransaction acquires a connection for a function whose batches hold their
 // own BEGIN and COMMIT, and rolls back a transaction that it leaves open.
 func (s *Store) withBatchTransaction(ctx context.Context, run func(conn *pgxpool.Conn) error) error {
 	return s.pool.AcquireFunc(ctx, func(conn *pgxpool.Conn) error {

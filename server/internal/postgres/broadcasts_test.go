@@ -144,7 +144,7 @@ func TestRenamedStageReachesMembersThroughScreenStatus(t *testing.T) {
 	client.WaitForScreenStatus(t, screen.ID, func(status api.PairedScreen) bool { return *status.StageName == "Pyramid" })
 }
 
-func TestScreenOfARemovedStageIsToldToSendHelloAgain(t *testing.T) {
+func TestScreenOfARemovedStageGetsScreenUpdated(t *testing.T) {
 	f := createShowFixture(t)
 	monitor := f.connectMonitor(f.tentID)
 

@@ -49,7 +49,7 @@ func (s *Store) SendCue(ctx context.Context, actor Actor, send api.CueSend) ([]a
 				send.StageID, send.ActionID, send.ScreenID,
 			).QueryRow(func(row pgx.Row) error { return row.Scan(&revision, &isIDTaken, &isScreenOnStage) })
 		},
-		decide: func(scope actionScope, writes *pgx.Batch) (outcome, error) {
+		decideOutcome: func(scope actionScope, writes *pgx.Batch) (outcome, error) {
 			cue, err := show.NewCue(send, actor.ID, scope.actorName)
 			switch {
 			case err != nil:

@@ -40,7 +40,7 @@ func (s *Store) RaiseEmergency(ctx context.Context, actor Actor, raise api.Emerg
 			queueOptionalRow(reads, &stageName, pgx.RowTo[string],
 				`SELECT name FROM stages WHERE id = $1 AND show_id = $2`, raise.StageID, raise.ShowID)
 		},
-		decide: func(scope actionScope, writes *pgx.Batch) (outcome, error) {
+		decideOutcome: func(scope actionScope, writes *pgx.Batch) (outcome, error) {
 			text, err := show.NormalizeText("text", raise.Text, show.MaxEmergencyTextLength)
 			if err != nil {
 				return outcome{}, err
@@ -69,7 +69,7 @@ func (s *Store) ClearEmergency(ctx context.Context, actor Actor, request api.Eme
 		queueReads: func(reads *pgx.Batch) {
 			queueOptionalRow(reads, &stored, scanEmergency, emergencyQuery+` WHERE id = $1`, request.EmergencyID)
 		},
-		decide: func(scope actionScope, writes *pgx.Batch) (outcome, error) {
+		decideOutcome: func(scope actionScope, writes *pgx.Batch) (outcome, error) {
 			incoming := newEmergency(actor, scope, request.EmergencyID, request.IssuedAt)
 			incoming = show.ClearEmergency(incoming, request.IssuedAt, &scope.actorName)
 			return queueEmergencyMerge(writes, actor, request.ActionID, stored, incoming)

@@ -5,8 +5,8 @@ import (
 	"fmt"
 )
 
-// A pair code is kept for a day, so that a late attempt is told that it is
-// expired or used rather than wrong.
+// A pair code is kept for a day, so that a late attempt gets code_expired or
+// code_used rather than code_invalid.
 const isPairCodeObsoleteSQL = `code_expires_at < now() - interval '24 hours'`
 
 // DeleteExpiredCredentials removes expired sign-in codes, sessions, pair codes and

@@ -27,7 +27,7 @@ func TestCleanUpRemovesOnlyExpiredCredentials(t *testing.T) {
 	}
 }
 
-func TestPairCodesAreForgottenAfterADay(t *testing.T) {
+func TestPairCodesAreDeletedAfterADay(t *testing.T) {
 	server := servertest.Start(t)
 	member := server.SignInNewMember(t)
 	stageID := member.CreateShow(t, "Main").Stages[0].ID

@@ -78,7 +78,7 @@ func (s *Store) CreateHelpRequest(ctx context.Context, actor Actor, create api.H
 			queueRows(reads, &knownRequests, scanHelpRequest,
 				helpRequestQuery+` WHERE id = $1 OR screen_id = $2 AND state <> 'resolved'`, create.HelpRequestID, screenID)
 		},
-		decide: func(_ actionScope, writes *pgx.Batch) (outcome, error) {
+		decideOutcome: func(_ actionScope, writes *pgx.Batch) (outcome, error) {
 			if origin == nil {
 				return outcome{}, apierror.NotFound.WithMessage("screen %s does not exist", screenID)
 			}
@@ -138,7 +138,7 @@ func (s *Store) UpdateHelpRequest(ctx context.Context, actor Actor, update api.H
 		queueReads: func(reads *pgx.Batch) {
 			queueOptionalRow(reads, &request, scanHelpRequest, helpRequestQuery+` WHERE id = $1`, update.HelpRequestID)
 		},
-		decide: func(scope actionScope, writes *pgx.Batch) (outcome, error) {
+		decideOutcome: func(scope actionScope, writes *pgx.Batch) (outcome, error) {
 			if request == nil {
 				return outcome{}, apierror.NotFound
 			}

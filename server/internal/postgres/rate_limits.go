@@ -84,26 +84,26 @@ func refundRateLimits(ctx context.Context, tx pgx.Tx, limits []RateLimit) error 
 	return tx.SendBatch(ctx, batch).Close()
 }
 
-// withGuessLimits runs guess in a transaction that holds the limits' counters,
-// so that concurrent guesses cannot exceed them. If guess reports a wrong code or
-// an uninvited address, the hit and guess's writes are committed. Any other
+// withGuessLimits runs checkCode in a transaction that holds the limits' counters,
+// so that concurrent guesses cannot exceed them. If checkCode reports a wrong code or
+// an uninvited address, the hit and checkCode's writes are committed. Any other
 // outcome costs no hit.
-func (s *Store) withGuessLimits(ctx context.Context, limits []RateLimit, guess func(tx pgx.Tx) error) error {
-	var guessError error
+func (s *Store) withGuessLimits(ctx context.Context, limits []RateLimit, checkCode func(tx pgx.Tx) error) error {
+	var checkError error
 	err := s.withRateLimitTransaction(ctx, func(tx pgx.Tx) error {
 		if err := consumeRateLimits(ctx, tx, limits); err != nil {
 			return err
 		}
-		guessError = guess(tx)
+		checkError = checkCode(tx)
 		switch {
-		case guessError == nil:
+		case checkError == nil:
 			return refundRateLimits(ctx, tx, limits)
-		case errors.Is(guessError, apierror.CodeInvalid), errors.Is(guessError, apierror.TooManyAttempts),
-			errors.Is(guessError, apierror.NotInvited):
+		case errors.Is(checkError, apierror.CodeInvalid), errors.Is(checkError, apierror.TooManyAttempts),
+			errors.Is(checkError, apierror.NotInvited):
 			return nil
 		default:
-			return guessError
+			return checkError
 		}
 	})
-	return cmp.Or(err, guessError)
+	return cmp.Or(err, checkError)
 }

@@ -41,7 +41,7 @@ func (s *Store) ApplySetCommand(ctx context.Context, actor Actor, command api.Se
 				queueValue(reads, &isOtherStageLive, isOtherStageLiveSQL, command.StageID)
 			}
 		},
-		decide: func(scope actionScope, writes *pgx.Batch) (outcome, error) {
+		decideOutcome: func(scope actionScope, writes *pgx.Batch) (outcome, error) {
 			if len(stages) == 0 {
 				return outcome{}, apierror.NotFound.WithMessage("stage %s does not exist", command.StageID)
 			}
@@ -57,12 +57,12 @@ func (s *Store) ApplySetCommand(ctx context.Context, actor Actor, command api.Se
 			queueSetChanges(writes, oldStage.Sets, newStage.Sets)
 			queueStageProgress(writes, newStage)
 
-			decided := outcome{stageID: &command.StageID}
-			decided.oldSets, decided.newSets = show.GetCommandedSets(oldStage.Sets, newStage.Sets)
-			decided.hasListChanged = !isOtherStageLive && show.HasLiveSet(oldStage) != show.HasLiveSet(newStage)
-			event, err := newSetCommandEvent(scope, command, newStage, decided.newSets)
-			decided.events = []broadcast.Event{event}
-			return decided, err
+			decision := outcome{stageID: &command.StageID}
+			decision.oldSets, decision.newSets = show.GetCommandedSets(oldStage.Sets, newStage.Sets)
+			decision.hasListChanged = !isOtherStageLive && show.HasLiveSet(oldStage) != show.HasLiveSet(newStage)
+			event, err := newSetCommandEvent(scope, command, newStage, decision.newSets)
+			decision.events = []broadcast.Event{event}
+			return decision, err
 		},
 	})
 }
@@ -100,7 +100,7 @@ func (s *Store) ApplyOrderCommand(ctx context.Context, actor Actor, command api.
 			stageIDs, setIDs := getNamedIDs(command)
 			queueStageReads(reads, &oldStages, touchedStagesSQL, command.ShowID, stageIDs, setIDs)
 		},
-		decide: func(scope actionScope, writes *pgx.Batch) (outcome, error) {
+		decideOutcome: func(scope actionScope, writes *pgx.Batch) (outcome, error) {
 			newStages, err := show.ApplyOrderCommand(oldStages, command)
 			if err != nil {
 				return outcome{}, err
@@ -108,8 +108,8 @@ func (s *Store) ApplyOrderCommand(ctx context.Context, actor Actor, command api.
 			oldSets, newSets := show.GetAllSets(oldStages), show.GetAllSets(newStages)
 			queueSetChanges(writes, oldSets, newSets)
 
-			var decided outcome
-			decided.oldSets, decided.newSets = show.GetCommandedSets(oldSets, newSets)
+			var decision outcome
+			decision.oldSets, decision.newSets = show.GetCommandedSets(oldSets, newSets)
 			for index, stage := range newStages {
 				if slices.Equal(stage.Sets, oldStages[index].Sets) {
 					continue
@@ -120,12 +120,12 @@ func (s *Store) ApplyOrderCommand(ctx context.Context, actor Actor, command api.
 				if err != nil {
 					return outcome{}, err
 				}
-				decided.events = append(decided.events, event)
+				decision.events = append(decision.events, event)
 			}
-			if len(decided.events) == 1 {
-				decided.stageID = &command.Sets[0].StageID
+			if len(decision.events) == 1 {
+				decision.stageID = &command.Sets[0].StageID
 			}
-			return decided, nil
+			return decision, nil
 		},
 	})
 }

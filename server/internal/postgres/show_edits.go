@@ -27,7 +27,7 @@ func (s *Store) UpdateShow(ctx context.Context, organizationID, showID uuid.UUID
 		writes.Queue(`UPDATE shows SET name = $2, date = $3, time_zone = $4, version = $5 WHERE id = $1`,
 			showID, newPlan.Show.Name, newPlan.Show.Date.Time, newPlan.Show.TimeZone, newPlan.Show.Version)
 		changes := queueStageEdits(writes, oldPlan, newPlan)
-		if err := queueStageNotices(ctx, tx, writes, organizationID, changes); err != nil {
+		if err := queueStageChangeEvents(ctx, tx, writes, organizationID, changes); err != nil {
 			return err
 		}
 		if err := queueShowUpdated(writes, organizationID, showID, changes.keptIDs); err != nil {
@@ -55,7 +55,7 @@ func (s *Store) DeleteShow(ctx context.Context, organizationID, showID uuid.UUID
 		}
 		writes := &pgx.Batch{}
 		writes.Queue(`DELETE FROM shows WHERE id = $1`, showID)
-		if err := queueStageNotices(ctx, tx, writes, organizationID, changes); err != nil {
+		if err := queueStageChangeEvents(ctx, tx, writes, organizationID, changes); err != nil {
 			return err
 		}
 		if err := queueShowUpdated(writes, organizationID, showID, nil); err != nil {
@@ -107,11 +107,11 @@ func queueStageEdits(writes *pgx.Batch, oldPlan, newPlan show.Plan) (changes sta
 	return changes
 }
 
-// queueStageNotices tells clients about the effects that a show's snapshot does
-// not cover: screens whose stage is renamed or removed, and the emergencies and
-// help requests that a removal deletes, whose banners would otherwise stay.
+// queueStageChangeEvents broadcasts the effects that a show's snapshot does not
+// cover: screens whose stage is renamed or removed, and the emergencies and help
+// requests that a removal deletes, whose banners would otherwise stay.
 // It reads them at once, so it must run before writes is sent.
-func queueStageNotices(ctx context.Context, tx pgx.Tx, writes *pgx.Batch, organizationID uuid.UUID, changes stageChanges) error {
+func queueStageChangeEvents(ctx context.Context, tx pgx.Tx, writes *pgx.Batch, organizationID uuid.UUID, changes stageChanges) error {
 	var screenIDs []uuid.UUID
 	var emergencies []api.Emergency
 	var helpRequests []api.HelpRequest

@@ -17,8 +17,8 @@ const deleteAllRowsSQL = `
 	SELECT 'WITH ' || string_agg(format('deleted_%1$s AS (DELETE FROM %1$I)', tablename), ', ') || ' SELECT'
 	FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'schema_migrations'`
 
-// idleDatabases lets tests take turns on a database. Creating and dropping one
-// costs far more than a test, since DROP DATABASE waits for a checkpoint.
+// idleDatabases holds the databases that tests reuse. Creating and dropping
+// one costs far more than a test, since DROP DATABASE waits for a checkpoint.
 var idleDatabases struct {
 	sync.Mutex
 	names []string

@@ -40,7 +40,7 @@ func ApplySetCommand(stage api.Stage, command api.SetCommand) (api.Stage, error)
 	if err := context.checkState(); err != nil {
 		return api.Stage{}, err
 	}
-	return context.apply()
+	return context.applyCommand()
 }
 
 // CanChangeLiveness reports whether a command can give a stage a live set or take it away.
@@ -104,7 +104,7 @@ func (c commandContext) checkState() error {
 	return nil
 }
 
-func (c commandContext) apply() (api.Stage, error) {
+func (c commandContext) applyCommand() (api.Stage, error) {
 	switch c.command.Command {
 	case api.SetCommandNameEdit:
 		return c.editSet()
