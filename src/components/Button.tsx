@@ -33,6 +33,8 @@ export interface ButtonProps {
   isCompact?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Truncates a label that contains user text. */
+  numberOfLines?: number;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
   accessibilityHint?: string;
@@ -49,6 +51,7 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isLoading = false,
+  numberOfLines,
   accessibilityLabel = label,
   accessibilityHint,
   overlay,
@@ -81,7 +84,11 @@ export function Button({
       )}
       {isLoading && <ActivityIndicator aria-hidden size={20} color={color} />}
       {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
-      <AppText variant="labelLarge" style={[styles.label, { color }]}>
+      <AppText
+        variant="labelLarge"
+        numberOfLines={numberOfLines}
+        style={[styles.label, { color }]}
+      >
         {label}
       </AppText>
       {overlay}

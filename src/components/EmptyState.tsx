@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { radius, spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
+import { useIsShortWindow } from "../hooks/useIsShortWindow";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
@@ -18,11 +19,17 @@ interface Props {
 
 export function EmptyState({ icon, title, message, action, children }: Props) {
   const { colors } = useAppTheme();
+  // In a short window the tile would push the action out of view.
+  const hasTile = !useIsShortWindow();
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <View style={[styles.tile, { backgroundColor: colors.primaryContainer }]}>
-        <Icon name={icon} size={48} color={colors.onPrimaryContainer} />
-      </View>
+      {hasTile && (
+        <View
+          style={[styles.tile, { backgroundColor: colors.primaryContainer }]}
+        >
+          <Icon name={icon} size={48} color={colors.onPrimaryContainer} />
+        </View>
+      )}
       <AppText role="heading" variant="titleLarge" style={styles.text}>
         {title}
       </AppText>

@@ -13,6 +13,8 @@ interface Props {
   description?: string;
   icon?: IconName;
   trailing?: ReactNode;
+  /** Set on a row that shows or hides content. */
+  isExpanded?: boolean;
   onPress?(): void;
 }
 
@@ -22,6 +24,7 @@ export function ListRow({
   description,
   icon,
   trailing,
+  isExpanded,
   onPress,
 }: Props) {
   const { colors } = useAppTheme();
@@ -40,6 +43,7 @@ export function ListRow({
   return onPress ? (
     <Touchable
       aria-label={title}
+      aria-expanded={isExpanded}
       accessibilityHint={description}
       onPress={() => onPress()}
       style={styles.row}

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from "react";
-import { Keyboard, useWindowDimensions } from "react-native";
+import { Keyboard } from "react-native";
 
-const MIN_WINDOW_HEIGHT = 480;
+import { useIsShortWindow } from "./useIsShortWindow";
 
 function subscribeToKeyboard(onChange: () => void) {
   const subscriptions = [
@@ -13,9 +13,9 @@ function subscribeToKeyboard(onChange: () => void) {
 
 /** False in a short window with the keyboard open, where a pinned footer would hide every field. */
 export function useIsFooterPinned(): boolean {
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () =>
     Keyboard.isVisible(),
   );
-  return height >= MIN_WINDOW_HEIGHT || !isKeyboardVisible;
+  return !isShortWindow || !isKeyboardVisible;
 }

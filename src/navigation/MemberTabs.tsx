@@ -42,7 +42,12 @@ export function MemberTabs() {
       <Tab.Screen name="Shows" component={ShowsScreen} />
       <Tab.Screen name="Run" component={RunScreen} />
       <Tab.Screen name="Order" component={RunningOrderScreen} />
-      <Tab.Screen name="Screens" component={PairedScreensScreen} />
+      <Tab.Screen
+        name="Screens"
+        component={PairedScreensScreen}
+        // Its previews would otherwise re-render every second behind another tab.
+        options={{ freezeOnBlur: true }}
+      />
       <Tab.Screen name="Emergency" component={EmergencyScreen} />
     </Tab.Navigator>
   );

@@ -21,6 +21,7 @@ export function LicenseRow({ name, license, text }: Props) {
       <ListRow
         title={name}
         description={license}
+        isExpanded={isExpanded}
         trailing={
           <Icon
             name={isExpanded ? "chevron-up" : "chevron-down"}
