@@ -6,7 +6,6 @@ import type {
   LiveCountdown,
   LiveCountdownContent,
   LiveCountdownStatus,
-  StandbyContent,
 } from "../../src/core/adapters/LiveCountdown";
 import { createEmitter } from "../../src/core/adapters/subscription";
 
@@ -19,15 +18,13 @@ interface CountdownArguments {
 }
 
 export type LiveCountdownCall =
-  | ({ method: "start" | "update" } & CountdownArguments)
-  | { method: "end" };
+  ({ method: "start" | "update" } & CountdownArguments) | { method: "end" };
 
 export type FakeActivity = CountdownArguments & LiveCountdownStatus;
 
 export interface FakeLiveCountdown extends LiveCountdown {
   calls: LiveCountdownCall[];
-  /** Non-null while the background service runs. */
-  standby: StandbyContent | null;
+  isServiceRunning: boolean;
   /** Whether `requestPermission` turns the countdown on. */
   isPromptAccepted: boolean;
   setEnabled(isEnabled: boolean): void;
@@ -65,7 +62,7 @@ export function createFakeLiveCountdown(
 
   const fake: FakeLiveCountdown = {
     calls: [],
-    standby: null,
+    isServiceRunning: false,
     isPromptAccepted: false,
     setEnabled(value) {
       isEnabled = value;
@@ -99,8 +96,8 @@ export function createFakeLiveCountdown(
       recordCall({ method: "end" });
       return storage.remove(STORAGE_KEY);
     },
-    async setBackgroundService(standby) {
-      fake.standby = standby;
+    async setServiceRunning(isRunning) {
+      fake.isServiceRunning = isRunning;
     },
   };
   return fake;

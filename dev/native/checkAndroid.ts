@@ -30,7 +30,7 @@ export function checkManifest() {
   );
   assert.match(
     manifest,
-    /<service[^>]*core\.ForegroundService"[^>]*Type="connectedDevice"[^>]*tools:replace="android:foregroundServiceType"/,
+    /<service[^>]*core\.ForegroundService"[^>]*Type="connectedDevice"/,
   );
   assert.match(manifest, /<data android:scheme="setcall"/);
   assert.match(manifest, /usesCleartextTraffic="\$\{usesCleartextTraffic\}"/);
@@ -52,7 +52,7 @@ export function checkAndroidResources() {
     ...xml.matchAll(/<(color|string|style) name="(\w+)"/g),
   ].map(([, type, name]) => `${type}/${name}`);
   const smallIcons = findCaptures(
-    readText(`${ADAPTER_DIRECTORY}/notifee.ts`),
+    readText(`${ADAPTER_DIRECTORY}/notifeePayloads.ts`),
     /smallIcon: "(\w+)"/g,
   );
 

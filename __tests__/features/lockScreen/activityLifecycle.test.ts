@@ -138,7 +138,7 @@ describe("switched off in the system settings", () => {
     await flushPromises();
     await scenario.sendAsOtherOperator("pause");
     expect(scenario.listMethods()).toEqual(["start", "end"]);
-    expect(scenario.liveCountdown.standby).toBeNull();
+    expect(scenario.liveCountdown.isServiceRunning).toBe(false);
   });
 
   test("switching it on again starts the countdown", async () => {

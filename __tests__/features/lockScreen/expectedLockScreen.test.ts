@@ -105,16 +105,14 @@ describe("a pinned stage", () => {
   test("has a service but no countdown between sets", () => {
     expect(getExpected([nextSet])).toEqual({
       countdown: null,
-      standby: {
-        heading: "Main Stage",
-        title: "No set running",
-        url: "setcall://run/main",
-      },
+      isServiceRunning: true,
     });
   });
 
-  test("has no service once its last set is done", () => {
-    expect(getExpected([buildSet({ state: "done" })]).standby).toBeNull();
+  test("keeps its service after its last set, for help requests", () => {
+    expect(getExpected([buildSet({ state: "done" })]).isServiceRunning).toBe(
+      true,
+    );
   });
 
   test("fits ActivityKit's 4 KB with the longest names", () => {

@@ -164,22 +164,22 @@ describe("the background service", () => {
   test("it runs between sets", async () => {
     const scenario = await createLockScreenScenario();
     await scenario.sendAsOtherOperator("end");
-    expect(scenario.liveCountdown.standby?.heading).toBe("Main Stage");
+    expect(scenario.liveCountdown.isServiceRunning).toBe(true);
   });
 
   test("it stops on unpinning, even in the background", async () => {
     const scenario = await createLockScreenScenario();
     await scenario.setForeground(false);
     await scenario.pinStage(null);
-    expect(scenario.liveCountdown.standby).toBeNull();
+    expect(scenario.liveCountdown.isServiceRunning).toBe(false);
   });
 
   test("it waits for the foreground to start", async () => {
     const scenario = await createLockScreenScenario(TWO_STAGES);
     await scenario.setForeground(false);
     await scenario.pinStage(scenario.stages[0]!.id);
-    expect(scenario.liveCountdown.standby).toBeNull();
+    expect(scenario.liveCountdown.isServiceRunning).toBe(false);
     await scenario.setForeground(true);
-    expect(scenario.liveCountdown.standby).not.toBeNull();
+    expect(scenario.liveCountdown.isServiceRunning).toBe(true);
   });
 });

@@ -36,13 +36,6 @@ export interface LiveCountdownStatus {
   isDismissed: boolean;
 }
 
-/** What a background service shows while there is no countdown. */
-export interface StandbyContent {
-  heading: string;
-  title: string;
-  url: string;
-}
-
 /** The device's one countdown. Callers await each call before the next. */
 export interface LiveCountdown {
   /** True where the OS refuses `start` from the background. */
@@ -65,9 +58,8 @@ export interface LiveCountdown {
   ): Promise<void>;
   end(): Promise<void>;
   /**
-   * Keeps the process and its sockets running with the screen off, until it is
-   * called with null. The first call must come from the foreground. Absent
-   * where the OS has no such service.
+   * The service keeps the process and its sockets running with the screen off.
+   * It starts only from the foreground. Absent where the OS has no such service.
    */
-  setBackgroundService?(standby: StandbyContent | null): Promise<void>;
+  setServiceRunning?(isRunning: boolean): Promise<void>;
 }

@@ -1,5 +1,4 @@
 import type { DeviceAdapters } from "../../core/adapters/DeviceAdapters";
-import type { StandbyContent } from "../../core/adapters/LiveCountdown";
 import { logError } from "../../core/logError";
 import { HOUR_MS } from "../../models/instant";
 import type {
@@ -30,7 +29,7 @@ export function createReconciler({
   liveCountdown,
 }: DeviceAdapters) {
   let writtenDrawingKey: string | null = null;
-  let writtenStandby: StandbyContent | null = null;
+  let wasServiceRunning = false;
 
   async function reconcileCountdown(expected: ExpectedCountdown | null) {
     const status = await liveCountdown.getStatus();
@@ -59,21 +58,22 @@ export function createReconciler({
     }
   }
 
-  async function reconcileService(standby: StandbyContent | null) {
-    const isCurrent =
-      JSON.stringify(standby) === JSON.stringify(writtenStandby);
-    const canWrite = writtenStandby !== null || appActivity.isForeground();
-    if (!isCurrent && canWrite) {
-      await liveCountdown.setBackgroundService?.(standby);
-      writtenStandby = standby;
+  async function reconcileService(isRunning: boolean) {
+    const canWrite = !isRunning || appActivity.isForeground();
+    if (isRunning !== wasServiceRunning && canWrite) {
+      await liveCountdown.setServiceRunning?.(isRunning);
+      wasServiceRunning = isRunning;
     }
   }
 
-  return async function reconcile({ countdown, standby }: ExpectedLockScreen) {
+  return async function reconcile({
+    countdown,
+    isServiceRunning,
+  }: ExpectedLockScreen) {
     await reconcileCountdown(countdown).catch((error) =>
       logError("Updating the Lock Screen countdown", error),
     );
-    await reconcileService(standby).catch((error) =>
+    await reconcileService(isServiceRunning).catch((error) =>
       logError("Updating the background service", error),
     );
   };

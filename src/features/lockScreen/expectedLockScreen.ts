@@ -1,7 +1,4 @@
-import type {
-  LiveCountdownContent,
-  StandbyContent,
-} from "../../core/adapters/LiveCountdown";
+import type { LiveCountdownContent } from "../../core/adapters/LiveCountdown";
 import { i18n } from "../../core/i18n";
 import {
   type Countdown,
@@ -17,7 +14,7 @@ import {
 import type { Stage } from "../../models/protocol";
 import { getExpectedSlots } from "../../models/schedule";
 import { formatLocalTime, getLocalTime } from "../../models/showTime";
-import { findLiveSet, findNextSet } from "../../models/stageSets";
+import { findLiveSet } from "../../models/stageSets";
 
 /** The `setId` of the free timer, which no set's UUID can equal. */
 export const FREE_TIMER_ID = "free-timer";
@@ -40,8 +37,8 @@ export interface ExpectedCountdown {
 
 export interface ExpectedLockScreen {
   countdown: ExpectedCountdown | null;
-  /** Non-null while the background service should run. */
-  standby: StandbyContent | null;
+  /** True whenever a stage is pinned: help requests also come after its last set. */
+  isServiceRunning: boolean;
 }
 
 /** A countdown, with the clock and the time zone that its instants belong to. */
@@ -53,8 +50,6 @@ interface CountdownSource {
 }
 
 const t = i18n.getFixedT(null, "lockScreen");
-
-const getStageUrl = (stage: Stage) => `setcall://run/${stage.id}`;
 
 const formatTime = (input: LockScreenInput, timeMs: number, timeZone: string) =>
   formatLocalTime(getLocalTime(timeMs, timeZone), input.uses24HourClock);
@@ -103,7 +98,7 @@ function getStageCountdown(input: LockScreenInput): ExpectedCountdown | null {
       ...timing,
       heading: stage.name,
       title: liveSet.artist,
-      url: getStageUrl(stage),
+      url: `setcall://run/${stage.id}`,
       nextCaption: nextSlot
         ? t("next", {
             artist: nextSlot.set.artist,
@@ -144,18 +139,11 @@ function getFreeTimerCountdown(
   };
 }
 
-/** A stage with nothing left to play does not keep the phone's radio busy. */
-function getStandby(stage: Stage): StandbyContent | null {
-  return findLiveSet(stage.sets) || findNextSet(stage.sets)
-    ? { heading: stage.name, title: t("standby"), url: getStageUrl(stage) }
-    : null;
-}
-
 export function getExpectedLockScreen(
   input: LockScreenInput,
 ): ExpectedLockScreen {
   return {
     countdown: getStageCountdown(input) ?? getFreeTimerCountdown(input),
-    standby: input.pinned && getStandby(input.pinned.stage),
+    isServiceRunning: input.pinned !== null,
   };
 }

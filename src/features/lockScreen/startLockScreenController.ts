@@ -18,7 +18,7 @@ import {
 
 const EMPTY_LOCK_SCREEN: ExpectedLockScreen = {
   countdown: null,
-  standby: null,
+  isServiceRunning: false,
 };
 
 /** Null until the stored state is restored, so that a relaunch ends nothing too early. */

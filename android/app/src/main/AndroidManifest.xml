@@ -1,5 +1,4 @@
-<manifest xmlns:android="http://schemas.android.com/apk/res/android"
-    xmlns:tools="http://schemas.android.com/tools">
+<manifest xmlns:android="http://schemas.android.com/apk/res/android">
 
     <uses-permission android:name="android.permission.INTERNET" />
 
@@ -60,11 +59,10 @@
             </intent-filter>
         </activity>
 
-        <!-- Notifee declares this service as shortService, which Android stops after three minutes. -->
+        <!-- react-native-notify-kit leaves its service's type to the app. connectedDevice has no time limit. -->
         <service
             android:name="app.notifee.core.ForegroundService"
             android:exported="false"
-            android:foregroundServiceType="connectedDevice"
-            tools:replace="android:foregroundServiceType" />
+            android:foregroundServiceType="connectedDevice" />
     </application>
 </manifest>

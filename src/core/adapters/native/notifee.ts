@@ -1,126 +1,39 @@
+// react-native-notify-kit is notifee's successor, with the same API. Notifee
+// itself calls `reactNativeHost`, which throws in React Native 0.89.
+import { Linking } from "react-native";
 import notifee, {
   AlarmType,
-  AndroidCategory,
-  AndroidForegroundServiceType,
-  AndroidImportance,
-  AndroidNotificationSetting,
-  AndroidVisibility,
   AuthorizationStatus,
   type Event,
   EventType,
   type Notification,
   TriggerType,
 } from "react-native-notify-kit";
-import { Linking, Platform } from "react-native";
 
-import { i18n } from "../../i18n";
 import { logError } from "../../logError";
 import type { DeepLinks, KeyValueStorage } from "../DeviceAdapters";
-import type { NotificationContent, Notifications } from "../Notifications";
+import type { Notifications } from "../Notifications";
 import { createEmitter } from "../subscription";
-import type { CountdownNotification } from "./countdown/countdownNotification";
-import type {
-  CountdownNotificationId,
-  CountdownNotifier,
-} from "./countdown/createNotificationCountdown";
-import { escapeHtml } from "./escapeHtml";
+import type { CountdownNotifier } from "./countdown/createNotificationCountdown";
+import {
+  COUNTDOWN_ID,
+  createAlertPayload,
+  createCountdownPayload,
+  createServicePayload,
+} from "./notifeePayloads";
 import { createPromptedPermission } from "./promptedPermission";
-
-const COUNTDOWN_IDS: string[] = ["countdown", "countdown-service"];
 
 /** Notifee refuses a trigger that is not in the future when it validates it. */
 const MIN_TRIGGER_DELAY_MS = 200;
-
-const sharedAndroidOptions = {
-  smallIcon: "ic_notification",
-  pressAction: { id: "default" },
-  visibility: AndroidVisibility.PUBLIC,
-};
-
-const formatText = (text: string) =>
-  Platform.OS === "android" ? escapeHtml(text) : text;
-
-/** Creating a channel again changes only its name. */
-function createChannel(id: NotificationContent["kind"] | "countdown") {
-  const isSilent = id === "countdown";
-  return notifee.createChannel({
-    id,
-    name: i18n.t(`lockScreen:channels.${id}`),
-    // Android may hide a LOW notification from the lock screen.
-    importance: isSilent ? AndroidImportance.DEFAULT : AndroidImportance.HIGH,
-    visibility: AndroidVisibility.PUBLIC,
-    vibration: !isSilent,
-    badge: !isSilent,
-    ...(!isSilent && { sound: "default" }),
-  });
-}
-
-async function createAlert(
-  content: NotificationContent,
-): Promise<Notification> {
-  return {
-    id: content.id,
-    title: formatText(content.title),
-    body: formatText(content.body),
-    data: { url: content.url },
-    android: {
-      ...sharedAndroidOptions,
-      channelId: await createChannel(content.kind),
-      importance: AndroidImportance.HIGH,
-    },
-    ios: { sound: "default", interruptionLevel: "timeSensitive" },
-  };
-}
-
-async function createOngoing(
-  id: CountdownNotificationId,
-  { chronometerEndsAt, remainingPercent, ...content }: CountdownNotification,
-  asForegroundService: boolean,
-): Promise<Notification> {
-  return {
-    id,
-    subtitle: escapeHtml(content.heading),
-    title: escapeHtml(content.title),
-    body: escapeHtml(content.body),
-    data: { url: content.url },
-    android: {
-      ...sharedAndroidOptions,
-      channelId: await createChannel("countdown"),
-      category: AndroidCategory.PROGRESS,
-      color: content.accentColor,
-      ongoing: true,
-      autoCancel: false,
-      onlyAlertOnce: true,
-      asForegroundService,
-      foregroundServiceTypes: [
-        AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE,
-      ],
-      ...(chronometerEndsAt !== null && {
-        showChronometer: true,
-        chronometerDirection: "down",
-        timestamp: Math.round(chronometerEndsAt),
-      }),
-      ...(remainingPercent !== null && {
-        progress: { max: 100, current: remainingPercent },
-      }),
-    },
-  };
-}
 
 async function scheduleNotification(
   notification: Notification,
   deviceTimeMs: number,
 ) {
-  // Notifee drops an exact trigger silently when exact alarms are not allowed.
-  const { android } = await notifee.getNotificationSettings();
-  const type =
-    android.alarm === AndroidNotificationSetting.ENABLED
-      ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-      : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   await notifee.createTriggerNotification(notification, {
     type: TriggerType.TIMESTAMP,
     timestamp: Math.max(deviceTimeMs, Date.now() + MIN_TRIGGER_DELAY_MS),
-    alarmManager: { type },
+    alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
   });
 }
 
@@ -150,7 +63,7 @@ export function createNotifeeAdapters(storage: KeyValueStorage) {
 
   const isCountdownEnabled = async () =>
     (await permission.getStatus()) === "granted" &&
-    !(await notifee.isChannelBlocked("countdown"));
+    !(await notifee.isChannelBlocked(COUNTDOWN_ID));
 
   const reportEnablement = async () =>
     enabledEmitter.emit(await isCountdownEnabled());
@@ -166,7 +79,7 @@ export function createNotifeeAdapters(storage: KeyValueStorage) {
     if (type === EventType.PRESS && url) {
       pressEmitter.emit(url);
     } else if (type === EventType.DISMISSED) {
-      if (COUNTDOWN_IDS.includes(notification?.id ?? "")) {
+      if (notification?.id === COUNTDOWN_ID) {
         await handleCountdownDismissal();
       }
     } else if (
@@ -193,10 +106,10 @@ export function createNotifeeAdapters(storage: KeyValueStorage) {
     requestPermission,
     openSystemSettings: () => Linking.openSettings(),
     async show(content) {
-      await notifee.displayNotification(await createAlert(content));
+      await notifee.displayNotification(await createAlertPayload(content));
     },
     schedule: async (content, deviceTimeMs) =>
-      scheduleNotification(await createAlert(content), deviceTimeMs),
+      scheduleNotification(await createAlertPayload(content), deviceTimeMs),
     cancel: (id) => notifee.cancelNotification(id),
   };
 
@@ -210,24 +123,20 @@ export function createNotifeeAdapters(storage: KeyValueStorage) {
     isEnabled: isCountdownEnabled,
     onEnabledChange: enabledEmitter.subscribe,
     requestPermission: () => requestPermission().then(isCountdownEnabled),
-    async post(id, content) {
-      await notifee.displayNotification(
-        await createOngoing(id, content, id === "countdown-service"),
-      );
+    async post(content) {
+      await notifee.displayNotification(await createCountdownPayload(content));
     },
-    // An alarm must not start the service, so it only replaces the notification.
-    schedule: async (id, content, deviceTimeMs) =>
-      scheduleNotification(
-        await createOngoing(id, content, false),
-        deviceTimeMs,
-      ),
-    cancelScheduled: () => notifee.cancelTriggerNotifications(COUNTDOWN_IDS),
-    async remove(id) {
-      if (id === "countdown-service") {
+    schedule: async (content, deviceTimeMs) =>
+      scheduleNotification(await createCountdownPayload(content), deviceTimeMs),
+    cancelScheduled: () => notifee.cancelTriggerNotification(COUNTDOWN_ID),
+    remove: () => notifee.cancelNotification(COUNTDOWN_ID),
+    async setServiceRunning(isRunning) {
+      if (isRunning) {
+        await notifee.displayNotification(await createServicePayload());
+      } else {
         await notifee.stopForegroundService();
         finishServiceTask();
       }
-      await notifee.cancelDisplayedNotification(id);
     },
     onDismiss: (listener) => (handleCountdownDismissal = listener),
   };

@@ -1,11 +1,10 @@
-import type { LiveCountdownContent, StandbyContent } from "../../LiveCountdown";
+import type { LiveCountdownContent } from "../../LiveCountdown";
 
 /** Android tints the icon, never the digits. Each reads on a light and a dark shade. */
 export const accentColors = {
   running: "#0A7544",
   paused: "#4F596D",
   overrun: "#C21F17",
-  standby: "#2449B3",
 };
 
 /** An ongoing notification, as plain text. */
@@ -52,18 +51,6 @@ export function getCountdownNotification(
     ),
     accentColor: isOverrun ? accentColors.overrun : accentColors.running,
     chronometerEndsAt: endsAt,
-    remainingPercent: null,
-  };
-}
-
-export function getStandbyNotification(
-  standby: StandbyContent,
-): CountdownNotification {
-  return {
-    ...standby,
-    body: "",
-    accentColor: accentColors.standby,
-    chronometerEndsAt: null,
     remainingPercent: null,
   };
 }

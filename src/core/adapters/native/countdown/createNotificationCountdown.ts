@@ -6,38 +6,25 @@ import type {
   LiveCountdown,
   LiveCountdownContent,
   LiveCountdownStatus,
-  StandbyContent,
 } from "../../LiveCountdown";
 import {
   type CountdownNotification,
   getCountdownNotification,
-  getStandbyNotification,
 } from "./countdownNotification";
-
-/**
- * Stopping the service removes its notification asynchronously, so a countdown
- * that outlives the service needs an id of its own.
- */
-export type CountdownNotificationId = "countdown" | "countdown-service";
 
 export interface CountdownNotifier extends Pick<
   LiveCountdown,
-  "isEnabled" | "onEnabledChange" | "requestPermission"
+  "isEnabled" | "onEnabledChange" | "requestPermission" | "setServiceRunning"
 > {
-  /** Posting "countdown-service" starts the foreground service. */
-  post(
-    id: CountdownNotificationId,
-    notification: CountdownNotification,
-  ): Promise<void>;
+  post(notification: CountdownNotification): Promise<void>;
   /** Replaces the notification at `deviceTimeMs`, with no JavaScript running. */
   schedule(
-    id: CountdownNotificationId,
     notification: CountdownNotification,
     deviceTimeMs: number,
   ): Promise<void>;
   cancelScheduled(): Promise<void>;
-  /** Removing "countdown-service" stops the foreground service. */
-  remove(id: CountdownNotificationId): Promise<void>;
+  /** Removes the notification and its scheduled replacement. */
+  remove(): Promise<void>;
   onDismiss(listener: () => Promise<void>): void;
 }
 
@@ -47,16 +34,12 @@ const statusSchema = z.object({
   isDismissed: z.boolean(),
 });
 
-/** Android's `LiveCountdown`: one ongoing notification, shared with the service. */
+/** Android's `LiveCountdown`: one ongoing notification. */
 export function createNotificationCountdown(
   notifier: CountdownNotifier,
   storage: KeyValueStorage,
   clock: DeviceClock,
 ): LiveCountdown {
-  let countdown: { endsAt: number; content: LiveCountdownContent } | null =
-    null;
-  let standby: StandbyContent | null = null;
-
   const storedStatus = createStoredValue<LiveCountdownStatus>(
     storage,
     "countdownNotification",
@@ -64,34 +47,23 @@ export function createNotificationCountdown(
   );
   const getStatus = async () => (await storedStatus.read()) ?? null;
 
-  async function render() {
-    const id = standby ? "countdown-service" : "countdown";
+  async function showCountdown(endsAt: number, content: LiveCountdownContent) {
     await notifier.cancelScheduled();
-    if (standby || !countdown) {
-      await notifier.remove("countdown");
-    }
-    if (countdown) {
-      const { endsAt, content } = countdown;
-      const nowMs = clock.getWallTimeMs();
-      await notifier.post(id, getCountdownNotification(endsAt, content, nowMs));
-      if (!content.pause && endsAt > nowMs) {
-        const overrun = getCountdownNotification(endsAt, content, endsAt);
-        await notifier.schedule(id, overrun, endsAt);
-      }
-    } else if (standby) {
-      await notifier.post(id, getStandbyNotification(standby));
+    const nowMs = clock.getWallTimeMs();
+    await notifier.post(getCountdownNotification(endsAt, content, nowMs));
+    if (!content.pause && endsAt > nowMs) {
+      const overrun = getCountdownNotification(endsAt, content, endsAt);
+      await notifier.schedule(overrun, endsAt);
     }
   }
 
   notifier.onDismiss(async () => {
-    countdown = null;
     const status = await getStatus();
     if (status) {
       await storedStatus.write({ ...status, isDismissed: true });
     }
-    await notifier.cancelScheduled();
     // The swipe may have launched this process, which then reposted it.
-    await notifier.remove("countdown");
+    await notifier.remove();
   });
 
   return {
@@ -99,32 +71,23 @@ export function createNotificationCountdown(
     isEnabled: notifier.isEnabled,
     onEnabledChange: notifier.onEnabledChange,
     requestPermission: notifier.requestPermission,
+    setServiceRunning: notifier.setServiceRunning,
     getStatus,
     async start(setId, endsAt, content) {
       const createdAt = clock.getWallTimeMs();
       await storedStatus.write({ setId, createdAt, isDismissed: false });
-      countdown = { endsAt, content };
-      await render();
+      await showCountdown(endsAt, content);
     },
     async update(setId, endsAt, content) {
       const status = await getStatus();
       if (status && !status.isDismissed) {
         await storedStatus.write({ ...status, setId });
-        countdown = { endsAt, content };
-        await render();
+        await showCountdown(endsAt, content);
       }
     },
     async end() {
-      countdown = null;
-      await render();
+      await notifier.remove();
       await storedStatus.remove();
-    },
-    async setBackgroundService(nextStandby) {
-      standby = nextStandby;
-      if (!standby) {
-        await notifier.remove("countdown-service");
-      }
-      await render();
     },
   };
 }
