@@ -6,12 +6,8 @@ import {
 import { stagesAtom } from "../../../src/core/state/show";
 import { createMoveDraft } from "../../../src/models/orderDrafts";
 import type { CueKind } from "../../../src/models/protocol";
-import {
-  buildScreen,
-  buildSetCommand,
-  getInstant,
-  SHOW_ID,
-} from "../../support/builders";
+import { createSetDraft } from "../../../src/models/setDrafts";
+import { buildScreen, getInstant, SHOW_ID } from "../../support/builders";
 import type { TestDevice } from "../../support/createTestDevice";
 import {
   advanceTime,
@@ -60,7 +56,7 @@ test("a leftover move does not restore a deleted set", async () => {
     createMoveDraft(SHOW_ID, show.otherStage.sets[1]!, show.stage),
   );
   await reconnectOutOfRange();
-  show.server.sendAction(buildSetCommand(show.getServerSet(2), "delete"));
+  show.server.sendAction(createSetDraft(show.getServerSet(2), "delete"));
   await advanceTime();
   expect(monitor.read(stagesAtom)[0]?.sets).toHaveLength(3);
 });
@@ -78,7 +74,7 @@ test("a leftover create does not restore a deleted set", async () => {
     },
   });
   await reconnectOutOfRange();
-  show.server.sendAction(buildSetCommand(show.getServerSet(3), "delete"));
+  show.server.sendAction(createSetDraft(show.getServerSet(3), "delete"));
   await advanceTime();
   expect(monitor.read(stagesAtom)[0]?.sets).toHaveLength(3);
 });
@@ -90,6 +86,15 @@ test("an older report on a slow link does not replace a newer one", async () => 
   await sendCue("clear");
   await advanceTime(1000);
   expect(operator.read(pairedScreensAtom)[0]?.report?.content.cue).toBeNull();
+});
+
+test("an older queue on a slow link does not replace a newer one", async () => {
+  show.bluetooth.latencyMs = 500;
+  await sendCue("blackout");
+  show.bluetooth.hostsOutOfRange.add(monitor.host);
+  await sendCue("clear");
+  await advanceTime(1000);
+  expect(getScreenContent(monitor).cue).toBeNull();
 });
 
 test("a linked screen stays local after the operator's wall clock jumps", async () => {

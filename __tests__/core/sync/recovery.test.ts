@@ -5,7 +5,8 @@ import {
 } from "../../../src/core/state/queue";
 import { sessionAtom } from "../../../src/core/state/session";
 import { emergenciesAtom } from "../../../src/core/state/show";
-import { buildSetCommand, SHOW_ID } from "../../support/builders";
+import { createSetDraft } from "../../../src/models/setDrafts";
+import { SHOW_ID } from "../../support/builders";
 import type { TestDevice } from "../../support/createTestDevice";
 import {
   advanceTime,
@@ -58,7 +59,7 @@ test("a launch with an unreadable keychain starts signed out", async () => {
 
 test("a storage failure after an acknowledgement keeps the connection", async () => {
   await operator.services.sync.sendAction(
-    buildSetCommand(getDrawnSet(operator), "start"),
+    createSetDraft(getDrawnSet(operator), "start"),
   );
   operator.adapters.storage.write = rejectOperation;
   await advanceTime();
@@ -86,7 +87,7 @@ test("a repeated acknowledgement does not restore a cleared emergency of another
 test("stale queued actions share the snapshot of the reconnection", async () => {
   operator.uplink.cut();
   for (const setIndex of [0, 1, 2]) {
-    const draft = buildSetCommand(getDrawnSet(operator, setIndex), "skip");
+    const draft = createSetDraft(getDrawnSet(operator, setIndex), "skip");
     await operator.services.sync.sendAction(draft);
     show.server.sendAction(draft);
   }
