@@ -19,7 +19,7 @@ func init() {
 func defineFormat(name, description string, validate func(string) error) {
 	openapi3.DefineStringFormatValidator(name, openapi3.NewCallbackValidator(func(value string) error {
 		if validate(value) != nil {
-			return fmt.Errorf("expected %s", description)
+			return fmt.Errorf("expected %s, got %.40q", description, value)
 		}
 		return nil
 	}))
