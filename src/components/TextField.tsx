@@ -1,6 +1,11 @@
 import { type ComponentRef, type ReactNode, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from "react-native";
 
 import { spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
@@ -57,7 +62,12 @@ export function TextField({
         aria-label={label}
         keyboardAppearance={dark ? "dark" : "light"}
         placeholderTextColor={colors.onSurfaceVariant}
-        selectionColor={colors.primary}
+        cursorColor={colors.primary}
+        selectionHandleColor={colors.primary}
+        // Android paints this color opaque behind the text; iOS derives a tint from it.
+        selectionColor={
+          Platform.OS === "android" ? colors.inversePrimary : colors.primary
+        }
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);
