@@ -12,16 +12,27 @@ import type { ActivityDrawing } from "./activityDrawing";
 
 interface Props {
   drawing: ActivityDrawing;
-  hasLogo: boolean;
+  isInIsland: boolean;
 }
 
 /** The browser's rendition of `CountdownCardView` in ios/SetcallWidget. */
-export function ActivityCard({ drawing, hasLogo }: Props) {
+export function ActivityCard({ drawing, isInIsland }: Props) {
   const { content, tone } = drawing;
+  const updatedCaption = (
+    <AppText variant="bodySmall" tone="muted">
+      {content.updatedCaption}
+    </AppText>
+  );
   return (
     <View style={styles.card}>
+      {isInIsland && (
+        <View style={styles.islandTop}>
+          <Logo size={22} />
+          {updatedCaption}
+        </View>
+      )}
       <View style={styles.header}>
-        {hasLogo && <Logo size={36} />}
+        {!isInIsland && <Logo size={36} />}
         <View style={styles.names}>
           <SectionLabel numberOfLines={1}>{content.heading}</SectionLabel>
           <AppText variant="titleMedium" numberOfLines={1}>
@@ -58,9 +69,7 @@ export function ActivityCard({ drawing, hasLogo }: Props) {
             {content.nextCaption}
           </AppText>
         </View>
-        <AppText variant="bodySmall" tone="muted">
-          {content.updatedCaption}
-        </AppText>
+        {!isInIsland && updatedCaption}
       </View>
     </View>
   );
@@ -69,6 +78,11 @@ export function ActivityCard({ drawing, hasLogo }: Props) {
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, gap: spacing.sm, padding: spacing.base },
   header: { alignItems: "center", flexDirection: "row", gap: spacing.md },
+  islandTop: {
+    alignItems: "center",
+    flexDirection: "row",
+    justifyContent: "space-between",
+  },
   names: { flex: 1 },
   digits: { ...timeTextStyle, fontSize: 44, lineHeight: 48 },
   captions: { alignItems: "center", flexDirection: "row", gap: spacing.xs },

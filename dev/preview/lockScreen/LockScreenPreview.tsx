@@ -44,10 +44,10 @@ export function LockScreenPreview({ clock, storage }: Props) {
               </AppText>
             </View>
             <View style={styles.expandedIsland}>
-              <ActivityCard drawing={drawing} hasLogo={false} />
+              <ActivityCard drawing={drawing} isInIsland />
             </View>
             <View role="region" aria-label="Lock Screen" style={styles.card}>
-              <ActivityCard drawing={drawing} hasLogo />
+              <ActivityCard drawing={drawing} isInIsland={false} />
             </View>
           </>
         ) : (
