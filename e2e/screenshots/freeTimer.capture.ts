@@ -16,6 +16,9 @@ test("free timer", async ({ openGuest }) => {
   await capture(page, "timer-duration");
   await pressButton("Start");
   await capture(page, "timer-running");
+  await pressButton("Back");
+  await capture(page, "welcome-timer-running");
+  await pressButton("Free timer");
   await pressButton("Pause");
   await capture(page, "timer-paused");
   await pressButton("Reset");

@@ -21,6 +21,11 @@ export function createLocalTimer(durationSeconds: number): LocalTimer {
   return { durationSeconds, startedAtMs: null, pausedRemainingMs: null };
 }
 
+/** True while running or paused. */
+export function isLocalTimerStarted(timer: LocalTimer): boolean {
+  return timer.startedAtMs !== null || timer.pausedRemainingMs !== null;
+}
+
 export function getLocalTimerCountdown(timer: LocalTimer): Countdown {
   const totalMs = timer.durationSeconds * SECOND_MS;
   return timer.startedAtMs === null

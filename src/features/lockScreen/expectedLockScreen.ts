@@ -9,6 +9,7 @@ import {
 } from "../../models/countdown";
 import {
   getLocalTimerCountdown,
+  isLocalTimerStarted,
   type LocalTimer,
 } from "../../models/LocalTimer";
 import type { Stage } from "../../models/protocol";
@@ -116,7 +117,7 @@ function getFreeTimerCountdown(
   input: LockScreenInput,
 ): ExpectedCountdown | null {
   const timer = input.localTimer;
-  if (!timer || (timer.startedAtMs ?? timer.pausedRemainingMs) === null) {
+  if (!timer || !isLocalTimerStarted(timer)) {
     return null;
   }
   const { endsAt, ...timing } = getTiming(input, {

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import {
   ScrollView,
@@ -8,11 +9,14 @@ import {
 } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { spacing } from "../../../app/spacing";
+import { radius, spacing } from "../../../app/spacing";
+import { startedLocalTimerAtom } from "../../../atoms/startedLocalTimerAtom";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
 import { layoutStyles } from "../../../components/layoutStyles";
 import { Logo } from "../../../components/Logo";
+import { StartedTimerRow } from "../../../components/StartedTimerRow";
 import { SessionEndingNotice } from "../components/SessionEndingNotice";
 
 const COMPACT_HEIGHT = 600;
@@ -20,6 +24,7 @@ const COMPACT_HEIGHT = 600;
 export function WelcomeScreen() {
   const { t } = useTranslation(["auth", "common"]);
   const navigation = useNavigation();
+  const startedTimer = useAtomValue(startedLocalTimerAtom);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const paneStyle = isLandscape && styles.landscapePane;
@@ -52,11 +57,17 @@ export function WelcomeScreen() {
             variant="primary"
             onPress={() => navigation.navigate("SignIn")}
           />
-          <Button
-            label={t("welcome.freeTimer")}
-            icon="timer-outline"
-            onPress={() => navigation.navigate("FreeTimer")}
-          />
+          {startedTimer ? (
+            <Card style={styles.timerCard}>
+              <StartedTimerRow timer={startedTimer} />
+            </Card>
+          ) : (
+            <Button
+              label={t("welcome.freeTimer")}
+              icon="timer-outline"
+              onPress={() => navigation.navigate("FreeTimer")}
+            />
+          )}
           <Button
             label={t("welcome.useAsScreen")}
             icon="monitor"
@@ -88,5 +99,6 @@ const styles = StyleSheet.create({
   brand: { flexGrow: 1, gap: spacing.xs, justifyContent: "center" },
   name: { marginTop: spacing.md },
   tagline: { fontSize: 20, lineHeight: 28 },
+  timerCard: { borderRadius: radius.button, paddingVertical: 0 },
   actions: { gap: spacing.md },
 });

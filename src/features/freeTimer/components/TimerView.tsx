@@ -13,6 +13,7 @@ import { useAppServices } from "../../../hooks/useAppServices";
 import { useKeepAwake } from "../../../hooks/useKeepAwake";
 import {
   createLocalTimer,
+  isLocalTimerStarted,
   type LocalTimer,
   pauseLocalTimer,
   startLocalTimer,
@@ -30,7 +31,7 @@ export function TimerView({ timer, onChange, onEdit }: Props) {
   const { clock } = useAppServices().adapters;
   const navigation = useNavigation();
   const isRunning = timer.startedAtMs !== null;
-  const isReset = !isRunning && timer.pausedRemainingMs === null;
+  const isReset = !isLocalTimerStarted(timer);
   const toggleTimer = isRunning ? pauseLocalTimer : startLocalTimer;
   useKeepAwake(useIsFocused());
 

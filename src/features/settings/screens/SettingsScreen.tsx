@@ -4,9 +4,11 @@ import { useTranslation } from "react-i18next";
 
 import { version } from "../../../../package.json";
 import { useAppTheme } from "../../../app/theme";
+import { startedLocalTimerAtom } from "../../../atoms/startedLocalTimerAtom";
 import { Icon } from "../../../components/Icon";
 import { ListRow } from "../../../components/ListRow";
 import { Screen } from "../../../components/Screen";
+import { StartedTimerRow } from "../../../components/StartedTimerRow";
 import { sessionAtom } from "../../../core/state/session";
 import { AlertsSection } from "../components/AlertsSection";
 import { LocalFallbackSection } from "../components/LocalFallbackSection";
@@ -21,6 +23,7 @@ export function SettingsScreen() {
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const session = useAtomValue(sessionAtom);
+  const startedTimer = useAtomValue(startedLocalTimerAtom);
   if (session.kind !== "member") {
     return null;
   }
@@ -32,13 +35,17 @@ export function SettingsScreen() {
       <LocalFallbackSection />
       <ThemeSection />
       <SettingsSection title={t("sections.more")}>
-        <ListRow
-          icon="timer-outline"
-          title={t("freeTimer.title")}
-          description={t("freeTimer.description")}
-          trailing={chevron}
-          onPress={() => navigation.navigate("FreeTimer")}
-        />
+        {startedTimer ? (
+          <StartedTimerRow timer={startedTimer} />
+        ) : (
+          <ListRow
+            icon="timer-outline"
+            title={t("freeTimer.title")}
+            description={t("freeTimer.description")}
+            trailing={chevron}
+            onPress={() => navigation.navigate("FreeTimer")}
+          />
+        )}
         <ListRow
           icon="information-outline"
           title={t("about.title")}
