@@ -1,9 +1,13 @@
+import { screen } from "@testing-library/react-native";
 import { useState } from "react";
 
 import { TimeField } from "../../src/components/TimeField";
 import type { LocalTime } from "../../src/models/showTime";
 import { getField, pressButton } from "../support/controlSteps";
 import { renderWithProviders } from "../support/renderApp";
+import { setWindow } from "../support/setWindow";
+
+beforeEach(() => setWindow());
 
 function TimeForm({ onChange }: { onChange(time: LocalTime | null): void }) {
   const [time, setTime] = useState<LocalTime | null>({ hours: 20, minutes: 0 });
@@ -56,4 +60,14 @@ test("the PM button switches to AM", async () => {
   await pressButton(user, "PM, switch");
 
   expect(onChange).toHaveBeenLastCalledWith({ hours: 8, minutes: 0 });
+});
+
+test("the dial is not offered in a window that would clip it", async () => {
+  setWindow({ width: 320 });
+
+  await renderTimeField(true);
+
+  expect(
+    screen.queryByRole("button", { name: "Choose on a clock: Start" }),
+  ).toBeNull();
 });

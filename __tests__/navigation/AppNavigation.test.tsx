@@ -118,4 +118,18 @@ describe("with two pending sets on the Order tab", () => {
       screen.getByText("Changed by another operator. 1 change wasn’t applied."),
     ).toBeOnTheScreen();
   });
+
+  test("no toast repeats a refusal that the open queue shows", async () => {
+    const { server, uplink, user } = await openFirstSet();
+    await act(() => uplink.cut());
+    await pressTwice(user, "Skip");
+    await pressButton(user, /No internet/);
+    server.sendAction(createSetDraft(stage.sets[0]!, "start"));
+
+    await act(() => uplink.restore());
+    await advanceTime(5000);
+
+    expect(getButton("Apply again")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Review" })).toBeNull();
+  });
 });

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { TimePickerModal } from "react-native-paper-dates";
 
 import { useAppTheme } from "../app/theme";
@@ -11,6 +11,9 @@ import type { FieldProps } from "./FieldFrame";
 import { IconButton } from "./IconButton";
 import { TextField } from "./TextField";
 import { maskTimeInput, parseTimeInput } from "./timeInput";
+
+/** The width of the dial's dialog, which does not shrink. */
+const MIN_DIAL_WINDOW_WIDTH = 328;
 
 interface Props extends FieldProps {
   value: LocalTime | null;
@@ -23,6 +26,7 @@ export function TimeField({ value, onChange, ...field }: Props) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const uses24HourClock = useAppServices().adapters.locale.uses24HourClock();
+  const hasDial = useWindowDimensions().width >= MIN_DIAL_WINDOW_WIDTH;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isEditing, setIsEditing] = useState(false);
   const [typedText, setTypedText] = useState("");
@@ -78,16 +82,18 @@ export function TimeField({ value, onChange, ...field }: Props) {
                 onPress={switchMeridiem}
               />
             )}
-            <IconButton
-              icon="clock-outline"
-              label={t("picker.chooseTime")}
-              color={colors.onSurfaceVariant}
-              onPress={() => setIsPickerOpen(true)}
-            />
+            {hasDial && (
+              <IconButton
+                icon="clock-outline"
+                label={t("picker.chooseTime", { label: field.label })}
+                color={colors.onSurfaceVariant}
+                onPress={() => setIsPickerOpen(true)}
+              />
+            )}
           </View>
         }
       />
-      {isPickerOpen && (
+      {isPickerOpen && hasDial && (
         <TimePickerModal
           visible
           locale="en"

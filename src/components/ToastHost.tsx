@@ -1,25 +1,36 @@
-import { useAtom } from "jotai";
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { atom, useAtom, useAtomValue } from "jotai";
 import { useEffect } from "react";
-import { AccessibilityInfo, Pressable, StyleSheet, View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radius, sizes, spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 import { toastAtom } from "../atoms/toastAtom";
+import { emergenciesAtom } from "../core/state/show";
 import { AppText } from "./AppText";
-import { layoutStyles } from "./layoutStyles";
+import { IconButton } from "./IconButton";
 import { Touchable } from "./Touchable";
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
 
-/**
- * Draws the toast over the app bar, where it covers no show control. Touches pass
- * through a toast with no action; one with an action closes when its text is pressed.
- */
+/** Keeps the toast within the app bar's height. */
+const COMPACT_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: 1.2 };
+
+const hasActiveEmergencyAtom = atom((get) =>
+  get(emergenciesAtom).some(({ active }) => active),
+);
+
+/** Draws the toast over the app bar, clear of the show's controls, Back and an emergency banner. */
 export function ToastHost() {
+  const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const isOverTabs = useRoute().name === "MemberTabs";
+  const hasActiveEmergency = useAtomValue(hasActiveEmergencyAtom);
   const [toast, setToast] = useAtom(toastAtom);
 
   useEffect(() => {
@@ -38,66 +49,89 @@ export function ToastHost() {
     return null;
   }
   const { message, action } = toast;
+  const textProps = isOverTabs && hasActiveEmergency && COMPACT_TEXT_PROPS;
+  const backButtonWidth = navigation.canGoBack() ? sizes.touchTarget : 0;
   return (
     <View
       style={[
-        layoutStyles.column,
         styles.host,
-        !action && styles.passive,
-        { top: insets.top + spacing.xs },
+        {
+          left: insets.left + backButtonWidth,
+          right: insets.right,
+          top: insets.top + spacing.xs,
+        },
       ]}
     >
       <View
         role="status"
         style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
       >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => setToast(null)}
-          style={styles.message}
+        <AppText
+          variant="titleSmall"
+          {...textProps}
+          style={[styles.message, { color: colors.inverseOnSurface }]}
         >
-          <AppText
-            variant="titleSmall"
-            style={{ color: colors.inverseOnSurface }}
-          >
-            {message}
-          </AppText>
-        </Pressable>
-        {action && (
-          <Touchable
-            onPress={() => {
-              setToast(null);
-              action.onPress();
-            }}
-            style={styles.action}
-          >
-            <AppText
-              variant="labelLarge"
-              style={{ color: colors.inversePrimary }}
+          {message}
+        </AppText>
+        <View style={styles.buttons}>
+          {action && (
+            <Touchable
+              onPress={() => {
+                setToast(null);
+                action.onPress();
+              }}
+              style={styles.action}
             >
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
+              <AppText
+                variant="labelLarge"
+                {...textProps}
+                style={{ color: colors.inversePrimary }}
+              >
+                {action.label}
+              </AppText>
+            </Touchable>
+          )}
+          <IconButton
+            icon="close"
+            label={t("actions.dismissMessage")}
+            color={colors.inverseOnSurface}
+            onPress={() => setToast(null)}
+          />
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { paddingHorizontal: spacing.sm, position: "absolute" },
-  passive: { pointerEvents: "none" },
+  host: {
+    alignItems: "center",
+    paddingHorizontal: spacing.sm,
+    pointerEvents: "box-none",
+    position: "absolute",
+  },
   toast: {
+    alignContent: "center",
     alignItems: "center",
     borderRadius: radius.button,
     flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    maxWidth: sizes.maxContentWidth,
     minHeight: sizes.control,
+    width: "100%",
   },
-  message: { flex: 1, padding: spacing.base },
+  // The buttons wrap below a message that they would leave less than this.
+  message: {
+    flexBasis: 168,
+    flexGrow: 1,
+    paddingStart: spacing.base,
+    paddingVertical: spacing.sm,
+  },
+  buttons: { flexDirection: "row" },
   action: {
-    alignSelf: "stretch",
     justifyContent: "center",
-    paddingHorizontal: spacing.base,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
   },
 });

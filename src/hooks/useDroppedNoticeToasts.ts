@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { droppedNoticesAtom } from "../core/state/queue";
 import { useToast } from "./useToast";
 
-/** Shows a toast when the server refuses an action that was already drawn. */
+/** Shows a toast when the server refuses an action that was already drawn, unless the queue shows it. */
 export function useDroppedNoticeToasts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -20,7 +20,9 @@ export function useDroppedNoticeToasts() {
         ({ id }) => !knownNotices.some((known) => known.id === id),
       );
       knownNotices = notices;
-      if (notice) {
+      const isQueueOpen =
+        navigation.getState()?.routes.at(-1)?.name === "ActionQueue";
+      if (notice && !isQueueOpen) {
         showToast({
           message: t("droppedNotice", {
             reason: t(`actionError.${notice.error}`),
