@@ -1,10 +1,10 @@
-import type { Page } from "@playwright/test";
-
-import { getButton, getField, tapTwice } from "./support/controlSteps";
+import {
+  getButton,
+  getField,
+  getStageCard,
+  tapTwice,
+} from "./support/controlSteps";
 import { expect, test } from "./support/fixtures";
-
-const getCard = (page: Page, stageName = "Main Stage") =>
-  page.getByRole("region", { name: stageName });
 
 test("acceptance 2: one tap on Start disarms after 4 seconds and leaves the set pending", async ({
   api,
@@ -19,7 +19,7 @@ test("acceptance 2: one tap on Start disarms after 4 seconds and leaves the set 
   await page.clock.runFor(4000);
 
   await expect(page.getByText("Tap again")).toBeHidden();
-  await expect(getCard(page)).toContainText("Pending");
+  await expect(getStageCard(page)).toContainText("Pending");
   expect((await api.getSet(set)).state).toBe("pending");
 });
 
@@ -39,7 +39,7 @@ test("acceptance 3: two taps on Start run the set, and the monitor counts within
   await expect(monitor.page.getByRole("timer")).toHaveText(/^(30:00|29:5\d)$/, {
     timeout: 1000,
   });
-  await expect(getCard(page)).toContainText("Running");
+  await expect(getStageCard(page)).toContainText("Running");
   await expect(monitor.page.getByRole("timer")).toHaveText(/^29:\d\d$/);
 });
 
@@ -107,5 +107,5 @@ test("a link to a stage scrolls its card into view", async ({
     url: `setcall://run/${stageIds[9]}`,
   });
 
-  await expect(getCard(page, "Tent J")).toBeInViewport();
+  await expect(getStageCard(page, "Tent J")).toBeInViewport();
 });

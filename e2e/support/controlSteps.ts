@@ -16,3 +16,7 @@ export function tapTwice(scope: Page | Locator, name: string): Promise<void> {
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole("tab", { name }).click();
 }
+
+export function getStageCard(page: Page, stageName = "Main Stage"): Locator {
+  return page.getByRole("region", { name: stageName });
+}

@@ -21,6 +21,8 @@ export const radius = {
 export const sizes = {
   touchTarget: 48,
   control: 56,
+  /** The width of the tabs when they are at the side of a short window. */
+  navigationRail: 80,
   /** Forms, lists and sheets stop growing at this width. */
   maxContentWidth: 640,
 } as const;

@@ -9,6 +9,7 @@ import {
 
 import { radius, sizes, spacing } from "../app/spacing";
 import { type AppColors, useAppTheme } from "../app/theme";
+import { useIsLargeText } from "../hooks/useIsLargeText";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -58,6 +59,8 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useAppTheme();
+  // Large text needs the icon's width to keep the label's words whole.
+  const hasIcon = !useIsLargeText() && !isLoading;
   const [containerToken, contentToken] = VARIANT_TOKENS[variant];
   const color = colors[isDisabled ? "onSurfaceDisabled" : contentToken];
   return (
@@ -83,7 +86,7 @@ export function Button({
         />
       )}
       {isLoading && <ActivityIndicator aria-hidden size={20} color={color} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
+      {icon && hasIcon && <Icon name={icon} size={20} color={color} />}
       <AppText
         variant="labelLarge"
         numberOfLines={numberOfLines}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../app/spacing";
 import { useAppTheme } from "../app/theme";
 import { fontFamilies } from "../app/typography";
+import { useIsLargeText } from "../hooks/useIsLargeText";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -28,10 +29,12 @@ export function ListRow({
   onPress,
 }: Props) {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
   const content = (
     <>
       {icon && <Icon name={icon} color={colors.onSurfaceVariant} />}
-      <View style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.wideText]}>
         <AppText variant="titleMedium" style={styles.title}>
           {title}
         </AppText>
@@ -46,12 +49,12 @@ export function ListRow({
       aria-expanded={isExpanded}
       accessibilityHint={description}
       onPress={() => onPress()}
-      style={styles.row}
+      style={rowStyle}
     >
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={rowStyle}>{content}</View>
   );
 }
 
@@ -63,6 +66,9 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingVertical: spacing.sm,
   },
+  wrappingRow: { flexWrap: "wrap", rowGap: spacing.xs },
   text: { flex: 1 },
+  // Trailing content that would leave the text less than this wraps below it.
+  wideText: { minWidth: "55%" },
   title: { fontFamily: fontFamilies.medium },
 });

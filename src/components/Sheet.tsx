@@ -51,12 +51,21 @@ export function Sheet({ title, subtitle, header, footer, children }: Props) {
           <View style={styles.titles}>
             {header}
             {title && !header ? (
-              <AppText role="heading" variant="titleLarge" numberOfLines={2}>
+              <AppText
+                role="heading"
+                variant="titleLarge"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.5}
+              >
                 {title}
               </AppText>
             ) : null}
             {subtitle && !header ? (
-              <AppText tone="muted" numberOfLines={2}>
+              <AppText
+                tone="muted"
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.5}
+              >
                 {subtitle}
               </AppText>
             ) : null}

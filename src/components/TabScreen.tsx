@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { openHelpRequestCountAtom } from "../atoms/openHelpRequestCountAtom";
+import { useIsShortWindow } from "../hooks/useIsShortWindow";
 import { AppBar, type AppBarProps } from "./AppBar";
 import { ConnectionBanner } from "./ConnectionBanner";
 import { EmergencyBanner } from "./EmergencyBanner";
@@ -29,9 +30,14 @@ export function TabScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const helpRequestCount = useAtomValue(openHelpRequestCountAtom);
+  // The rail pads the left edge, and the tab bar the bottom one.
+  const freeEdge = useIsShortWindow() ? "bottom" : "left";
   return (
     <KeyboardSafeView>
-      <SafeAreaView edges={["top", "left", "right"]} style={layoutStyles.fill}>
+      <SafeAreaView
+        edges={["top", "right", freeEdge]}
+        style={layoutStyles.fill}
+      >
         <AppBar
           {...appBarProps}
           actions={

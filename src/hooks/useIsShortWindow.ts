@@ -1,8 +1,10 @@
 import { useWindowDimensions } from "react-native";
 
-const MIN_TALL_WINDOW_HEIGHT = 480;
+/** Material 3's bound for the compact height class. */
+const MAX_SHORT_HEIGHT = 480;
 
-/** True on a phone in landscape. */
+/** Whether the window is as short as a phone in landscape. */
 export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  return height < MAX_SHORT_HEIGHT && width > height;
 }

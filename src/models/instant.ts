@@ -11,3 +11,7 @@ export function parseInstant(instant: string): number {
 export function formatInstant(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }
+
+export function floorToMinute(timeMs: number): number {
+  return Math.floor(timeMs / MINUTE_MS) * MINUTE_MS;
+}

@@ -22,3 +22,14 @@ export function createSetDraft(
     },
   };
 }
+
+export function createNewSetDraft(
+  stageId: string,
+  setId: string,
+  fields: Pick<StageSet, "artist" | "plannedStart" | "durationSeconds">,
+): SetDraft {
+  return {
+    name: "set.command",
+    payload: { stageId, setId, command: "create", ...fields },
+  };
+}

@@ -14,6 +14,7 @@ import { RunScreen } from "../features/run/screens/RunScreen";
 import { RunningOrderScreen } from "../features/runningOrder/screens/RunningOrderScreen";
 import { ShowsScreen } from "../features/shows/screens/ShowsScreen";
 import { useDroppedNoticeToasts } from "../hooks/useDroppedNoticeToasts";
+import { useIsShortWindow } from "../hooks/useIsShortWindow";
 import { TabBar } from "./TabBar";
 import type { MemberTabParamList } from "./types";
 
@@ -30,6 +31,7 @@ function renderErrorBoundary({ children }: { children: ReactNode }) {
 
 export function MemberTabs() {
   const hasOpenShow = useAtomValue(openShowIdAtom) !== null;
+  const isShortWindow = useIsShortWindow();
   useDroppedNoticeToasts();
   useHeldEmergencyPrompt();
   return (
@@ -37,7 +39,10 @@ export function MemberTabs() {
       initialRouteName={hasOpenShow ? "Run" : "Shows"}
       tabBar={renderTabBar}
       screenLayout={renderErrorBoundary}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isShortWindow ? "left" : "bottom",
+      }}
     >
       <Tab.Screen name="Shows" component={ShowsScreen} />
       <Tab.Screen name="Run" component={RunScreen} />

@@ -2,12 +2,13 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { radius, spacing } from "../app/spacing";
+import { radius, sizes, spacing } from "../app/spacing";
 import { type AppColors, useAppTheme } from "../app/theme";
 import { fontFamilies } from "../app/typography";
 import { AppText } from "../components/AppText";
 import { Icon, type IconName } from "../components/Icon";
 import { Touchable } from "../components/Touchable";
+import { useIsShortWindow } from "../hooks/useIsShortWindow";
 import type { MemberTabParamList } from "./types";
 
 type TabName = keyof MemberTabParamList;
@@ -35,21 +36,29 @@ function getTabColors(colors: AppColors, name: TabName, isSelected: boolean) {
   };
 }
 
-/** Material 3's navigation bar. Paper's has one indicator color for all tabs. */
+/**
+ * Material 3's navigation bar, or its rail in a short window. Paper's bar has one
+ * indicator color for all tabs.
+ */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const isRail = useIsShortWindow();
   return (
     <View
       role="tablist"
       style={[
-        styles.bar,
         {
           backgroundColor: colors.surface,
           paddingBottom: insets.bottom,
           paddingLeft: insets.left,
-          paddingRight: insets.right,
         },
+        isRail
+          ? {
+              paddingTop: insets.top,
+              width: sizes.navigationRail + insets.left,
+            }
+          : [styles.bar, { paddingRight: insets.right }],
       ]}
     >
       {TABS.map(({ name, icon }) => {
@@ -62,7 +71,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             aria-selected={isSelected}
             aria-label={t(`tabs.${name}`)}
             onPress={() => navigation.navigate(name)}
-            style={styles.tab}
+            style={[
+              styles.tab,
+              !isRail && styles.barTab,
+              name === "Emergency" && styles.widestTab,
+            ]}
           >
             <View
               style={[
@@ -97,8 +110,11 @@ const styles = StyleSheet.create({
     alignItems: "center",
     flex: 1,
     gap: spacing.xs,
-    paddingVertical: spacing.sm,
+    justifyContent: "center",
   },
+  barTab: { paddingVertical: spacing.sm },
+  // An equal share of a 320-point window leaves its label no margin.
+  widestTab: { minWidth: 76 },
   indicator: {
     alignItems: "center",
     borderRadius: radius.button,

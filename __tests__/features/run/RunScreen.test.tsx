@@ -218,3 +218,40 @@ test.each([
     expect(adapters.keepAwake.isEnabled).toBe(isLit);
   },
 );
+
+test("a screen reader hears which set a control acts on", async () => {
+  await renderRun([buildLiveSet()]);
+  expect(getButton("Pause")).toHaveProp(
+    "accessibilityHint",
+    "The Paper Lanterns. Needs two taps",
+  );
+});
+
+test("a paused set's end moves with the hold", async () => {
+  await renderRun([
+    buildLiveSet({ state: "paused", pausedAt: getInstant("20:05") }),
+  ]);
+  await advanceTime(60_000);
+  expect(screen.getByText("Would end 20:36")).toBeOnTheScreen();
+});
+
+test("an overrun set says when it was due to end", async () => {
+  await renderRun([buildLiveSet()], "20:33");
+  expect(screen.getByText("Was due to end 20:30")).toBeOnTheScreen();
+});
+
+test("the next set is listed at its expected start", async () => {
+  await renderRun([
+    buildLiveSet({ startedAt: getInstant("20:07") }),
+    buildNextSet(),
+  ]);
+  expect(screen.getByText("20:52 · 30 min")).toBeOnTheScreen();
+});
+
+test("editing the minutes disarms Extend", async () => {
+  const { user } = await renderRun([buildLiveSet()]);
+  await pressButton(user, "Adjust time");
+  await pressButton(user, "Extend");
+  await fillField(user, "Extend by", "12");
+  expect(screen.queryByRole("button", { name: /Tap again/ })).toBeNull();
+});

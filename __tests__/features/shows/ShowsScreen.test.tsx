@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import {
   buildSet,
+  buildShow,
   buildSnapshot,
   buildStage,
   getInstant,
@@ -76,4 +77,47 @@ test("a failed create keeps the form", async () => {
 
   expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
   expect(getField("Show name")).toHaveDisplayValue("Northlight Festival");
+});
+
+describe("pulling the list down", () => {
+  async function renderShowList() {
+    const device = await renderApp({
+      arrange: ({ server }) => server.putShow(buildSnapshot()),
+    });
+    const [list] = screen.container.queryAll(
+      ({ props }) => "refreshControl" in props,
+    );
+    return {
+      ...device,
+      async pullToRefresh() {
+        await device.user.pullToRefresh(list!);
+        await advanceTime(3500);
+      },
+    };
+  }
+
+  test("loads the shows again", async () => {
+    const { pullToRefresh, server } = await renderShowList();
+    const show = {
+      ...buildShow({ name: "Winter Sessions" }),
+      stageNames: ["Hall"],
+      setCount: 0,
+      isLive: false,
+    };
+    server.routes["GET /shows"] = () => ({ shows: [show] });
+
+    await pullToRefresh();
+
+    expect(screen.getByText("Winter Sessions")).toBeOnTheScreen();
+  });
+
+  test("keeps the list and says so when the server is unreachable", async () => {
+    const { pullToRefresh, uplink } = await renderShowList();
+    await act(() => uplink.cut());
+
+    await pullToRefresh();
+
+    expect(screen.getByText(/Couldn’t refresh/)).toBeOnTheScreen();
+    expect(screen.getByText("Northlight Festival")).toBeOnTheScreen();
+  });
 });

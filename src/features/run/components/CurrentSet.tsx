@@ -5,6 +5,7 @@ import { spacing } from "../../../app/spacing";
 import { AppText } from "../../../components/AppText";
 import { CountdownProgress } from "../../../components/CountdownProgress";
 import { CountdownText } from "../../../components/CountdownText";
+import { useIsShortWindow } from "../../../hooks/useIsShortWindow";
 import { getSetCountdown } from "../../../models/countdown";
 import type { Show, Stage, StageSet } from "../../../models/protocol";
 import { isLive } from "../../../models/stageSets";
@@ -17,6 +18,8 @@ import { PendingTiming } from "./PendingTiming";
 import { SetCommandButton } from "./SetCommandButton";
 
 const COUNTDOWN_FONT_SIZE = 80;
+/** Leaves both rows of controls in view on a phone in landscape. */
+const SHORT_WINDOW_COUNTDOWN_FONT_SIZE = 56;
 
 interface Props {
   show: Show;
@@ -29,6 +32,9 @@ interface Props {
 /** A live and a pending set take the same height, so that starting one moves no card below it. */
 export function CurrentSet({ show, stage, set, controlLayout }: Props) {
   const { t } = useTranslation("run");
+  const fontSize = useIsShortWindow()
+    ? SHORT_WINDOW_COUNTDOWN_FONT_SIZE
+    : COUNTDOWN_FONT_SIZE;
   const countdown = getSetCountdown(set);
   const tone = set.state === "running" ? undefined : "muted";
   return (
@@ -37,11 +43,7 @@ export function CurrentSet({ show, stage, set, controlLayout }: Props) {
         <AppText variant="titleLarge" numberOfLines={1}>
           {set.artist}
         </AppText>
-        <CountdownText
-          countdown={countdown}
-          fontSize={COUNTDOWN_FONT_SIZE}
-          tone={tone}
-        />
+        <CountdownText countdown={countdown} fontSize={fontSize} tone={tone} />
         <View style={styles.group}>
           <CountdownProgress countdown={countdown} tone={tone} />
           {isLive(set) ? (

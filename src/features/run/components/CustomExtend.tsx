@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { MAX_EXTENSION_SECONDS } from "../../../models/limits";
 import type { Show, Stage, StageSet } from "../../../models/protocol";
-import { parseMinutes } from "../services/parseMinutes";
+import { parseMinutes } from "../../../models/wholeNumber";
 import { ExtendButton } from "./ExtendButton";
 import { MinutesRow } from "./MinutesRow";
 

@@ -1,4 +1,5 @@
 import type { ComponentProps } from "react";
+import { useTranslation } from "react-i18next";
 
 import { TwoTapButton } from "../../../components/TwoTapButton";
 import { useSendAction } from "../../../hooks/useSendAction";
@@ -26,6 +27,7 @@ export function SetCommandButton({
   onSent,
   ...buttonProps
 }: Props) {
+  const { t } = useTranslation("run");
   const sendAction = useSendAction();
   const draft = createSetDraft(set, command, fields);
 
@@ -36,6 +38,8 @@ export function SetCommandButton({
   return (
     <TwoTapButton
       {...buttonProps}
+      // Every card has the same labels, so a screen reader also needs the set.
+      accessibilityHint={t("control.hint", { artist: set.artist })}
       targetKey={JSON.stringify(draft)}
       onConfirm={sendCommand}
     />

@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
@@ -7,13 +6,14 @@ import { Card } from "../../../components/Card";
 import { layoutStyles } from "../../../components/layoutStyles";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { StagePinButton } from "../../../components/StagePinButton";
-import { StateChip } from "../../../components/StateChip";
 import { CARD_GAP } from "../../../hooks/useCardGrid";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import type { Show, Stage } from "../../../models/protocol";
 import { findLiveSet, findNextSet } from "../../../models/stageSets";
 import type { ControlLayout } from "../services/controlLayout";
 import { CurrentSet } from "./CurrentSet";
 import { IdleStage } from "./IdleStage";
+import { StableHeightView } from "./StableHeightView";
 import { StageNotices } from "./StageNotices";
 import { StageStateChip } from "./StageStateChip";
 
@@ -30,42 +30,46 @@ export const StageCard = memo(function StageCardContent({
   width,
   controlLayout,
 }: Props) {
-  const { t } = useTranslation("run");
+  const isLargeText = useIsLargeText();
   const set = findLiveSet(stage.sets) ?? findNextSet(stage.sets);
+  const stateChip = <StageStateChip stage={stage} set={set} />;
   return (
-    <Card
-      role="region"
-      aria-label={stage.name}
-      style={[styles.card, { width }]}
-    >
-      <View style={styles.header}>
-        <SectionLabel numberOfLines={1} style={layoutStyles.fill}>
-          {stage.name}
-        </SectionLabel>
-        {set && <StageStateChip stage={stage} set={set} />}
-        {!set && stage.sets.length > 0 && (
-          <StateChip icon="check" tone="muted" label={t("state.finished")} />
+    <StableHeightView>
+      <Card
+        role="region"
+        aria-label={stage.name}
+        style={[styles.card, { width }]}
+      >
+        <View style={[styles.header, !isLargeText && styles.tightHeader]}>
+          <SectionLabel
+            role="heading"
+            numberOfLines={1}
+            style={layoutStyles.fill}
+          >
+            {stage.name}
+          </SectionLabel>
+          {!isLargeText && stateChip}
+          <StagePinButton stage={stage} />
+        </View>
+        {isLargeText && stateChip}
+        {set ? (
+          <CurrentSet
+            show={show}
+            stage={stage}
+            set={set}
+            controlLayout={controlLayout}
+          />
+        ) : (
+          <IdleStage stage={stage} />
         )}
-        <StagePinButton stage={stage} />
-      </View>
-      {set ? (
-        <CurrentSet
-          show={show}
-          stage={stage}
-          set={set}
-          controlLayout={controlLayout}
-        />
-      ) : (
-        <IdleStage stage={stage} />
-      )}
-      <StageNotices show={show} stage={stage} />
-    </Card>
+        <StageNotices show={show} stage={stage} />
+      </Card>
+    </StableHeightView>
   );
 });
 
 const styles = StyleSheet.create({
   card: {
-    alignSelf: "flex-start",
     gap: spacing.md,
     marginBottom: CARD_GAP,
     paddingTop: spacing.xs,
@@ -75,7 +79,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     flexDirection: "row",
     gap: spacing.xxs,
-    marginBottom: -spacing.base,
     marginEnd: -spacing.md,
   },
+  tightHeader: { marginBottom: -spacing.base },
 });

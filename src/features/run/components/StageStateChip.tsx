@@ -13,11 +13,11 @@ import { findLastEndedSet } from "../../../models/stageSets";
 
 interface Props {
   stage: Stage;
-  /** The live set, or else the next one. */
-  set: StageSet;
+  /** The live set, or else the next one. Undefined when the stage has neither. */
+  set: StageSet | undefined;
 }
 
-export function StageStateChip({ stage, set }: Props) {
+function CurrentSetChip({ stage, set }: Props & { set: StageSet }) {
   const { t } = useTranslation("run");
   const countdown = getSetCountdown(set);
   const state = useClockValue(
@@ -42,4 +42,14 @@ export function StageStateChip({ stage, set }: Props) {
     );
   }
   return <SetStateChip state={state} />;
+}
+
+export function StageStateChip({ stage, set }: Props) {
+  const { t } = useTranslation("run");
+  if (set) return <CurrentSetChip stage={stage} set={set} />;
+  return (
+    stage.sets.length > 0 && (
+      <StateChip icon="check" tone="muted" label={t("state.finished")} />
+    )
+  );
 }

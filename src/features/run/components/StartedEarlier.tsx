@@ -7,7 +7,7 @@ import { getStartedAtRange } from "../../../models/applySetCommand";
 import { formatInstant } from "../../../models/instant";
 import { MAX_DURATION_SECONDS } from "../../../models/limits";
 import type { Stage, StageSet } from "../../../models/protocol";
-import { parseMinutes } from "../services/parseMinutes";
+import { parseMinutes } from "../../../models/wholeNumber";
 import { getEarlierStartMs } from "../services/setCommands";
 import { MinutesRow } from "./MinutesRow";
 import { SetCommandButton } from "./SetCommandButton";

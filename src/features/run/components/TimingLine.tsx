@@ -2,19 +2,20 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 
 interface Props {
   children: ReactNode;
 }
 
-/** Two facts, at the card's opposite edges. */
+/** Two facts, at the card's opposite edges. Large text gives each its own line. */
 export function TimingLine({ children }: Props) {
-  return <View style={styles.line}>{children}</View>;
+  return <View style={!useIsLargeText() && styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  line: {
-    columnGap: spacing.md,
+  row: {
+    columnGap: spacing.sm,
     flexDirection: "row",
     justifyContent: "space-between",
   },

@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
 import { TextField } from "../../../components/TextField";
 import { TimeField } from "../../../components/TimeField";
+import { useAppServices } from "../../../hooks/useAppServices";
 import { MAX_SHORT_TEXT_LENGTH } from "../../../models/limits";
 import type { SetEdits, SetFormState } from "../services/setForm";
 import { MinutesField } from "./MinutesField";
@@ -18,7 +19,14 @@ interface Props {
 
 export function SetFields({ form, isNew, showsAllErrors, onEdit }: Props) {
   const { t } = useTranslation("runningOrder");
+  const { locale } = useAppServices().adapters;
+  const { fontScale } = useWindowDimensions();
   const { values, errors } = form;
+  // The two times share a row where they fit. A 12-hour field also holds AM or PM.
+  const timeStyle = [
+    styles.time,
+    { flexBasis: (locale.uses24HourClock() ? 136 : 172) * fontScale },
+  ];
   return (
     <>
       <TextField
@@ -37,14 +45,14 @@ export function SetFields({ form, isNew, showsAllErrors, onEdit }: Props) {
           value={values.start}
           onChange={(start) => onEdit({ start })}
           error={showsAllErrors ? errors.start : null}
-          style={styles.time}
+          style={timeStyle}
         />
         <TimeField
           label={t("form.end")}
           value={values.end}
           onChange={(end) => onEdit({ length: { end } })}
           error={showsAllErrors ? errors.end : null}
-          style={styles.time}
+          style={timeStyle}
         />
       </View>
       <MinutesField
@@ -65,5 +73,5 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     rowGap: spacing.base,
   },
-  time: { flexBasis: 172, flexGrow: 1 },
+  time: { flexGrow: 1, flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ import { FLOATING_BUTTON_CLEARANCE } from "../../../components/FloatingButton";
 import { layoutStyles } from "../../../components/layoutStyles";
 import { useAppServices } from "../../../hooks/useAppServices";
 import { useClockValue } from "../../../hooks/useClockValue";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import type { Show, Stage, StageSet } from "../../../models/protocol";
 import { getMinutesPastCurfew } from "../../../models/schedule";
 import { useExpectedStarts } from "../hooks/useExpectedStarts";
@@ -61,7 +62,9 @@ export function SetList({ show, stage, sets, onReorder }: Props) {
       navigation.navigate("SetForm", { stageId: stage.id, setId }),
     [navigation, stage.id],
   );
-  const timeColumnWidth = (locale.uses24HourClock() ? 62 : 82) * fontScale;
+  const timeColumnWidth = useIsLargeText()
+    ? undefined
+    : (locale.uses24HourClock() ? 62 : 82) * fontScale;
   const renderRow = useCallback(
     ({ item }: { item: OrderRow }) => (
       <SetRow
@@ -107,7 +110,7 @@ export function SetList({ show, stage, sets, onReorder }: Props) {
           <View
             style={[
               styles.curfew,
-              { marginStart: timeColumnWidth + spacing.md },
+              { marginStart: (timeColumnWidth ?? 0) + spacing.md },
             ]}
           >
             <ScheduleNote

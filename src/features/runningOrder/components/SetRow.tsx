@@ -14,12 +14,13 @@ import { useTimeFormatter } from "../../../hooks/useTimeFormatter";
 import { isLive, isPending } from "../../../models/stageSets";
 import type { OrderRow } from "../services/orderRows";
 import { DragHandle } from "./DragHandle";
-import { LiveSetFrame } from "./LiveSetFrame";
+import { LiveSetChip, LiveSetOutline } from "./LiveSetState";
 import { ScheduleNote } from "./ScheduleNote";
 import { SetDetails } from "./SetDetails";
 
 interface Props extends OrderRow {
-  timeColumnWidth: number;
+  /** Undefined puts the time above the artist. */
+  timeColumnWidth: number | undefined;
   onOpen(setId: string): void;
   onLift(setId: string): void;
   onMove(setId: string, offset: number): void;
@@ -37,6 +38,7 @@ export const SetRow = memo(function SetRowContent({
   const { colors } = useAppTheme();
   const formatTime = useTimeFormatter();
   const { set } = detailsProps;
+  const isStacked = timeColumnWidth === undefined;
   const isLifted = useIsActive();
   const isDone = set.state === "done";
   const tone = isDone ? "muted" : "default";
@@ -58,7 +60,7 @@ export const SetRow = memo(function SetRowContent({
       <View
         style={[
           styles.gap,
-          { marginStart: timeColumnWidth + spacing.md },
+          { marginStart: (timeColumnWidth ?? 0) + spacing.md },
           isLifted && styles.hidden,
         ]}
       >
@@ -85,7 +87,7 @@ export const SetRow = memo(function SetRowContent({
             onMove(set.id, nativeEvent.actionName === "moveUp" ? -1 : 1)
           }
           onPress={() => onOpen(set.id)}
-          style={styles.body}
+          style={[styles.body, !isStacked && styles.columns]}
         >
           <AppText
             variant="titleMedium"
@@ -94,14 +96,15 @@ export const SetRow = memo(function SetRowContent({
           >
             {formatTime(set.plannedStart)}
           </AppText>
-          <View style={layoutStyles.fill}>
+          <View style={!isStacked && layoutStyles.fill}>
             <AppText variant="titleMedium" tone={tone} numberOfLines={2}>
               {set.artist}
             </AppText>
             <SetDetails {...detailsProps} />
           </View>
+          {isLive(set) && <LiveSetChip set={set} />}
         </Touchable>
-        {isLive(set) && <LiveSetFrame set={set} />}
+        {isLive(set) && <LiveSetOutline set={set} />}
         {isPending(set) && (
           <DragHandle
             artist={set.artist}
@@ -130,14 +133,13 @@ const styles = StyleSheet.create({
     flexDirection: "row",
   },
   body: {
-    alignItems: "center",
     flex: 1,
-    flexDirection: "row",
     minHeight: sizes.control,
     padding: spacing.sm + spacing.xxs,
     paddingEnd: spacing.xs,
     paddingStart: spacing.md,
   },
+  columns: { alignItems: "center", flexDirection: "row" },
   hidden: { opacity: 0 },
   time: { fontSize: 18 },
   handle: {

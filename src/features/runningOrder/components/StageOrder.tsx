@@ -82,7 +82,7 @@ export function StageOrder({ show, stage }: Props) {
               effect={t("form.saveEffect")}
               targetKey={getOrderSignature(sets)}
               onConfirm={saveOrder}
-              style={styles.saveButton}
+              style={layoutStyles.fill}
             />
           </View>
         </Card>
@@ -100,5 +100,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  saveButton: { flex: 2 },
 });

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
 import { useClockValue } from "../../../hooks/useClockValue";
-import { MINUTE_MS } from "../../../models/instant";
+import { floorToMinute } from "../../../models/instant";
 import type { Stage } from "../../../models/protocol";
 import { getExpectedSlots } from "../../../models/schedule";
 import { getShowDate, type ShowDay } from "../../../models/showTime";
@@ -19,9 +19,7 @@ export function useExpectedStarts(
     const [firstSlot] = getExpectedSlots(stage, nowMs);
     const isShowOver =
       getShowDate(nowMs, day.timeZone) > day.date && !findLiveSet(stage.sets);
-    return firstSlot && !isShowOver
-      ? Math.floor(firstSlot.startMs / MINUTE_MS) * MINUTE_MS
-      : null;
+    return firstSlot && !isShowOver ? floorToMinute(firstSlot.startMs) : null;
   });
   return useMemo(() => {
     const pendingStage = { ...stage, sets: stage.sets.filter(isPending) };

@@ -5,6 +5,7 @@ import { useAppServices } from "../../../hooks/useAppServices";
 import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
 import { MAX_SET_COUNT } from "../../../models/limits";
 import type { Show, Stage, StageSet } from "../../../models/protocol";
+import { createNewSetDraft, createSetDraft } from "../../../models/setDrafts";
 import {
   evaluateSetForm,
   getDefaultSetFields,
@@ -52,16 +53,13 @@ export function useSetForm(
     }
     setStatus("saving");
     setSaveError(null);
-    const command = set
-      ? { command: "edit" as const, setId: set.id, version: baseSet?.version }
-      : { command: "create" as const, setId: createId() };
-    const error = await sync.sendAction(
-      {
-        name: "set.command",
-        payload: { ...command, ...form.fields, stageId: stage.id },
-      },
-      { waitForServer: true },
-    );
+    const draft = set
+      ? createSetDraft(set, "edit", {
+          ...form.fields,
+          version: baseSet?.version,
+        })
+      : createNewSetDraft(stage.id, createId(), form.fields);
+    const error = await sync.sendAction(draft, { waitForServer: true });
     setStatus("editing");
     if (error === null) {
       guard.leave();

@@ -14,7 +14,7 @@ import { useTimeFormatter } from "../../../hooks/useTimeFormatter";
 import { MINUTE_MS, parseInstant } from "../../../models/instant";
 import { createShiftDraft } from "../../../models/orderDrafts";
 import { findNextSet, isPending } from "../../../models/stageSets";
-import { parseWholeNumber } from "../../../models/wholeNumber";
+import { parseMinutes } from "../../../models/wholeNumber";
 import type { RootScreenProps } from "../../../navigation/types";
 import { MinutesField } from "../components/MinutesField";
 import { getOrderSignature } from "../services/orderDraft";
@@ -37,8 +37,8 @@ export function ShiftTimesScreen({
     useState<(typeof DIRECTIONS)[number]>("later");
   const [minutesText, setMinutesText] = useState("10");
 
-  const minutes = parseWholeNumber(minutesText);
-  const isValid = minutes >= 1 && minutes <= MAX_SHIFT_MINUTES;
+  const minutes = parseMinutes(minutesText, MAX_SHIFT_MINUTES) ?? 0;
+  const isValid = minutes > 0;
   const signedMinutes = direction === "later" ? minutes : -minutes;
   const targets = stages.flatMap((stage) => {
     const nextSet = findNextSet(stage.sets);

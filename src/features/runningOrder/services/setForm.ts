@@ -2,6 +2,7 @@ import { i18n } from "../../../core/i18n";
 import { getTextErrorMessage } from "../../../core/i18n/errorMessages";
 import { addDaysToDate } from "../../../models/calendarDate";
 import {
+  floorToMinute,
   formatInstant,
   MINUTE_MS,
   parseInstant,
@@ -62,7 +63,7 @@ export function getDefaultSetFields(
     : firstStartMs;
   return {
     artist: "",
-    plannedStart: formatInstant(Math.floor(startMs / MINUTE_MS) * MINUTE_MS),
+    plannedStart: formatInstant(floorToMinute(startMs)),
     durationSeconds: DEFAULT_DURATION_SECONDS,
   };
 }

@@ -11,26 +11,30 @@ interface Props {
   set: StageSet;
 }
 
-/** The state chip and outline of a live row. Both change at overrun. */
-export function LiveSetFrame({ set }: Props) {
-  const { colors } = useAppTheme();
-  const state = useClockValue((nowMs) => getSetState(set, nowMs), {
-    phaseMs: getSetCountdown(set).endsAtMs ?? undefined,
+function useSetState(set: StageSet) {
+  return useClockValue((nowMs) => getSetState(set, nowMs), {
+    phaseMs: getSetCountdown(set).endsAtMs,
   });
-  const borderColor =
-    state === "running" || state === "overrun" ? colors[state] : colors.primary;
+}
+
+export function LiveSetChip({ set }: Props) {
   return (
-    <>
-      <View style={styles.chip}>
-        <SetStateChip state={state} />
-      </View>
-      <View style={[styles.outline, { borderColor }]} />
-    </>
+    <View style={styles.chip}>
+      <SetStateChip state={useSetState(set)} />
+    </View>
   );
 }
 
+export function LiveSetOutline({ set }: Props) {
+  const { colors } = useAppTheme();
+  const state = useSetState(set);
+  const borderColor =
+    state === "running" || state === "overrun" ? colors[state] : colors.primary;
+  return <View style={[styles.outline, { borderColor }]} />;
+}
+
 const styles = StyleSheet.create({
-  chip: { marginEnd: spacing.md },
+  chip: { marginEnd: spacing.sm, marginVertical: spacing.xs },
   outline: {
     borderRadius: radius.button,
     borderWidth: 1.5,
