@@ -228,3 +228,22 @@ test("a stage with a live set cannot be removed", async ({
     page.getByText(/can’t be removed while one of its sets is live/),
   ).toBeVisible();
 });
+
+test("a date picked in the calendar is saved", async ({
+  api,
+  openOperator,
+}) => {
+  await api.createShow({ date: FUTURE_DATE });
+  const { page } = await openOperator();
+  await openShowEditor(page);
+
+  await page.getByRole("button", { name: /^Date/ }).click();
+  // The library counts months from zero.
+  await page.getByTestId("react-native-paper-dates-day-2099-6-21").click();
+  await getButton(page, "OK").click();
+  await tapTwice(page, "Save");
+
+  await expect
+    .poll(() => listShows(api))
+    .toMatchObject([{ date: "2099-07-21" }]);
+});
