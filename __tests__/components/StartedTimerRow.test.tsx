@@ -29,7 +29,7 @@ test("Welcome shows that the free timer is paused", async () => {
 test("Welcome shows that the free timer has passed zero", async () => {
   await launchApp("signedOut", "Free timer", "5", "Start", "Back");
   await advanceTime(8000);
-  expect(getTimerButton()).toHaveTextContent(/Time is up−0:00:03$/);
+  expect(getTimerButton()).toHaveTextContent(/Overrun−0:00:03$/);
 });
 
 test("Welcome shows no time for a free timer that was reset", async () => {

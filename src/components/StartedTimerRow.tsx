@@ -14,20 +14,20 @@ interface Props {
 
 /** Shows a running or paused free timer from another route, and opens it. */
 export function StartedTimerRow({ timer }: Props) {
-  const { t } = useTranslation("freeTimer");
+  const { t } = useTranslation(["freeTimer", "common"]);
   const navigation = useNavigation();
   const { seconds, phase } = useCountdownReading(
     getLocalTimerCountdown(timer),
     true,
   );
   const isPaused = timer.pausedRemainingMs !== null;
-  const runningText = t(phase === "overrun" ? "phase.overrun" : "running");
+  const runningState = phase === "overrun" ? "overrun" : "running";
   const runningTone = phase === "normal" ? "running" : phase;
   return (
     <ListRow
       icon="timer-outline"
       title={t("title")}
-      description={isPaused ? t("paused") : runningText}
+      description={t(`common:setState.${isPaused ? "paused" : runningState}`)}
       trailing={
         <AppText
           variant="headlineSmall"
