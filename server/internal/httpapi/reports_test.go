@@ -85,6 +85,29 @@ func TestAResetSetReportsItsCurrentPlan(t *testing.T) {
 	assert.Equal(t, 600, fixture.getReportSets(t)[0].PlannedDurationSeconds)
 }
 
+func TestAnUndoneChangeoverLeavesNoTraceInTheReport(t *testing.T) {
+	fixture := createReportFixture(t)
+	require.NoError(t, fixture.sendCommand(t, 0, 0, api.SetCommand{Command: "start"}))
+	require.NoError(t, fixture.sendCommand(t, 5, 0, api.SetCommand{Command: "edit", DurationSeconds: new(600)}))
+	expectedSets := fixture.getReportSets(t)
+
+	require.NoError(t, fixture.sendCommand(t, 9, 0, api.SetCommand{Command: "changeover", NextSetID: &fixture.snapshot.Stages[0].Sets[1].ID}))
+	require.NoError(t, fixture.sendCommand(t, 10, 1, api.SetCommand{Command: "undo"}))
+
+	assert.Equal(t, expectedSets, fixture.getReportSets(t))
+}
+
+func TestARestartedSetReportsThePlanOfItsLatestStart(t *testing.T) {
+	fixture := createReportFixture(t)
+	require.NoError(t, fixture.sendCommand(t, 0, 0, api.SetCommand{Command: "start"}))
+	require.NoError(t, fixture.sendCommand(t, 1, 0, api.SetCommand{Command: "reset"}))
+	require.NoError(t, fixture.sendCommand(t, 2, 0, api.SetCommand{Command: "edit", DurationSeconds: new(600)}))
+	require.NoError(t, fixture.sendCommand(t, 3, 0, api.SetCommand{Command: "start"}))
+	require.NoError(t, fixture.sendCommand(t, 4, 0, api.SetCommand{Command: "edit", DurationSeconds: new(900)}))
+
+	assert.Equal(t, 600, fixture.getReportSets(t)[0].PlannedDurationSeconds)
+}
+
 func TestTheReportExportsAsCSV(t *testing.T) {
 	fixture := createReportFixture(t)
 

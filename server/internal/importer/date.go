@@ -27,7 +27,9 @@ var (
 	dottedDatePattern   = regexp.MustCompile(`\d\. ?\d`)
 	dateSerialPattern   = regexp.MustCompile(`^\d{5}(?:\.\d+)?$`)
 	midnightTimePattern = regexp.MustCompile(`[ t](?:0?0:00(?::00(?:\.0+)?)?z?|12:00(?::00)? ?am)$`)
-	ignoredDateWords    = []string{"st", "nd", "rd", "th", "of", "the"}
+	innerClockPattern   = regexp.MustCompile(`\d:\d`)
+	dayNumberPattern    = regexp.MustCompile(`(?i)\bday \d{1,2}\b`)
+	ignoredDateWords    = []string{"st", "nd", "rd", "th", "of", "the", "night", "evening"}
 )
 
 // dateParts holds the tokens of a date. Month is 0 unless it was named.
@@ -67,7 +69,7 @@ func parseDate(text string, showDate time.Time, order dateOrder) (time.Time, err
 		return convertDateSerial(float64(parseDigits(text[:5])), false), nil
 	}
 	parts, isValid := splitDate(text)
-	if !isValid {
+	if !isValid || innerClockPattern.MatchString(text) {
 		return time.Time{}, errNotDate
 	}
 	if len(parts.numbers) == 0 && parts.month == 0 && parts.weekday != nil {
@@ -84,6 +86,8 @@ func parseDate(text string, showDate time.Time, order dateOrder) (time.Time, err
 	switch {
 	case len(candidates) == 0:
 		return time.Time{}, errNotDate
+	case parts.weekday != nil && candidates[0].Weekday() != *parts.weekday:
+		return time.Time{}, fmt.Errorf("has the wrong weekday: %s", candidates[0].Format("2 January 2006 is a Monday"))
 	case len(candidates) == 1 || order == dayFirstOrder:
 		return candidates[0], nil
 	case order == monthFirstOrder:
@@ -95,7 +99,13 @@ func parseDate(text string, showDate time.Time, order dateOrder) (time.Time, err
 	}
 }
 
+// isWeekdayOnly takes text that parseDate accepts.
+func isWeekdayOnly(text string) bool {
+	return !strings.ContainsAny(dayNumberPattern.ReplaceAllString(text, ""), "0123456789")
+}
+
 func splitDate(text string) (parts dateParts, isValid bool) {
+	text = strings.Replace(dayNumberPattern.ReplaceAllString(text, ""), "weds", "wed", 1)
 	for _, token := range dateTokenPattern.FindAllString(text, -1) {
 		if token[0] >= '0' && token[0] <= '9' {
 			parts.numbers = append(parts.numbers, token)

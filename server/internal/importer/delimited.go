@@ -36,11 +36,7 @@ func readDelimitedText(data []byte) (table, error) {
 		}
 	}
 
-	records := readRecords(text, delimiter, maxRecordCount+1)
-	if len(records) > maxRecordCount {
-		return table{}, errTooManyRows
-	}
-	return buildTable(records)
+	return buildTable(readRecords(text, delimiter, maxRecordCount+1))
 }
 
 // readRecords parses at most maxCount records. A line with invalid quoting is
@@ -55,7 +51,8 @@ func readRecords(text string, delimiter rune, maxCount int) []record {
 			cells, err := reader.Read()
 			if err == nil {
 				line, _ := reader.FieldPos(0)
-				records = appendRecord(records, lineNumber+line-1, cells)
+				line += lineNumber - 1
+				records = appendRecord(records, record{line, cells, describeJoinedLines(line, cells, delimiter)})
 				continue
 			}
 			parseError, isParseError := errors.AsType[*csv.ParseError](err)
@@ -65,11 +62,22 @@ func readRecords(text string, delimiter rune, maxCount int) []record {
 			var line string
 			line, text, _ = strings.Cut(strings.TrimLeft(text[offset:], "\n"), "\n")
 			lineNumber += parseError.StartLine
-			records = appendRecord(records, lineNumber-1, splitMisquotedLine(line, delimiter, parseError))
+			records = appendRecord(records, record{lineNumber: lineNumber - 1, cells: splitMisquotedLine(line, delimiter, parseError)})
 			break
 		}
 	}
 	return records
+}
+
+// describeJoinedLines returns a warning if a quoted cell may hold another row, as
+// between two ditto marks, and otherwise "".
+func describeJoinedLines(lineNumber int, cells []string, delimiter rune) string {
+	for _, cell := range cells {
+		if breakCount := strings.Count(cell, "\n"); breakCount > 0 && strings.Count(cell, string(delimiter)) >= len(cells)-1 {
+			return fmt.Sprintf("Quotation marks join lines %d to %d into one row. Check that no set is lost.", lineNumber, lineNumber+breakCount)
+		}
+	}
+	return ""
 }
 
 func splitMisquotedLine(line string, delimiter rune, parseError *csv.ParseError) []string {

@@ -13,9 +13,10 @@ import (
 
 const wallTimeLayout = "2006-01-02 15:04"
 
-// formulaPattern also matches leading apostrophes, so that escaping is reversible.
+// formulaPattern also matches leading apostrophes, so that escaping is reversible,
+// and "//", which would import back as a comment.
 // Names are trimmed, so none starts with a tab or a carriage return.
-var formulaPattern = regexp.MustCompile(`^'*[=+\-@]`)
+var formulaPattern = regexp.MustCompile(`^'*(?:[=+\-@]|//)`)
 
 // ExportOrder writes a CSV file that imports back with no changes.
 func ExportOrder(snapshot api.Snapshot) ([]byte, error) {

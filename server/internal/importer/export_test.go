@@ -33,7 +33,7 @@ func TestAnExportedOrderRecreatesItsSetsInAnEmptyShow(t *testing.T) {
 
 func TestAnyExportedOrderImportsBackUnchanged(t *testing.T) {
 	rapid.Check(t, func(check *rapid.T) {
-		snapshot := createSnapshotOn("2027-10-30", "Main", "=Tent") // The clocks go back that night.
+		snapshot := createSnapshotOn("2027-10-30", "// Main", "=Tent") // The clocks go back that night.
 		for index := range snapshot.Stages {
 			stage := &snapshot.Stages[index]
 			for position := range rapid.IntRange(1, 8).Draw(check, "setCount") {

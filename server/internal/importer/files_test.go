@@ -40,6 +40,7 @@ func listFileVariants(t testing.TB) map[string]string {
 		"repeated header":    strings.Replace(cleanFile, "Dune", "Artist,Stage,Start,End\nDune", 1),
 		"short rows":         strings.Replace(cleanFile, "End", "End,Notes,Contact", 1),
 		"other headings":     "FINISH,start_time,Room,ACT\n19:45,19:00,Main,Kōji Static\n00:45,23:30,Tent,Dune Radio",
+		"set headings":       "Artists,Stage,Set start,Set end\nKōji Static,Main,19:00,19:45\nDune Radio,Tent,23:30,00:45",
 		"artist and title":   "Title,Artist,Location,Time,Length (min)\nx,Kōji Static,Main,19:00,45\ny,Dune Radio,Tent,23:30,75",
 		"line break in cell": strings.Replace(cleanFile, "Kōji Static", "\"Kōji\nStatic\"", 1),
 		"workbook of text": buildWorkbook(t, sheet{"Lineup", [][]any{
@@ -49,6 +50,11 @@ func listFileVariants(t testing.TB) map[string]string {
 			{"Artist", "Stage", "Day", "Start", "Duration"},
 			{"Kōji Static", "Main", formattedCell{46584, "mm/dd/yy"}, formattedCell{0.7916666666, "h:mm AM/PM"}, formattedCell{0.03125, "[h]:mm"}},
 			{"Dune Radio", "Tent", formattedCell{46584, "dddd"}, formattedCell{23.3, "0.00"}, 75},
+		}}),
+		"workbook of plain numbers": buildWorkbook(t, sheet{"Lineup", [][]any{
+			{"Artist", "Stage", "Start", "Duration"},
+			{"Kōji Static", "Main", formattedCell{1900, `00":"00`}, 44.99999999999994},
+			{"Dune Radio", "Tent", 23.3, 75.00000000000011},
 		}}),
 		"workbook of date-time cells": buildWorkbook(t, sheet{"Lineup", [][]any{
 			{"Artist", "Stage", "Start", "End"},
@@ -91,30 +97,33 @@ func TestTextAfterTheLastHeadingIsMarked(t *testing.T) {
 	assert.Equal(t, []string{`Text after the last heading was left out: "Ash & Ember".`}, preview.Rows[0].Warnings)
 }
 
-func TestTheSheetNamedForTheShowDayIsRead(t *testing.T) {
-	workbook := buildWorkbook(t,
-		sheet{"Notes", [][]any{{"Bring cables"}}},
-		sheet{"Thursday", [][]any{{"Artist", "Time"}, {"A", "19:00-20:00"}}},
-		sheet{"Friday", [][]any{{"Artist", "Time"}, {"B", "19:00-20:00"}}})
+func TestRowsMergedByQuotationMarksAreMarked(t *testing.T) {
+	preview := previewText(t, createSnapshot("Main"), "Act,Time,Notes\nA,19:00-20:00,\"\nB,20:00-21:00,\"\n")
 
-	preview := previewText(t, createSnapshot("Main"), workbook)
-
-	assert.Equal(t, []string{"B, Main, Fri 19:00, 60"}, formatRows(preview))
-	assert.Contains(t, preview.Notices[0], `Only the sheet "Friday" was read, out of "Thursday", "Friday".`)
+	assert.Equal(t, []string{"Quotation marks join lines 2 to 3 into one row. Check that no set is lost."}, preview.Rows[0].Warnings)
 }
 
-func TestWorkbookRowsStayAlignedAfterRepeatedTimesAndGaps(t *testing.T) {
-	buildRow := func(artist string, start float64) []any {
-		return []any{artist, formattedCell{start, "hh:mm"}, 30}
-	}
-	workbook := buildWorkbook(t, sheet{"Lineup", [][]any{
-		{"Artist", "Start", "Length"}, buildRow("A", 0.75), buildRow("B", 0.75), nil, nil,
-		{"C", formattedCell{21.3, "0.00"}, 45}, buildRow("D", 0.75), buildRow("E", 0.5),
-	}})
+func TestColumnsThatWereNotReadAreNamed(t *testing.T) {
+	preview := previewText(t, createSnapshot("Main"), "Act,Festival day,Time,,Notes\nA,Sun,19:00-20:00")
 
-	assert.Equal(t, []string{
-		"A, Main, Fri 18:00, 30", "B, Main, Fri 18:00, 30", "C, Main, Fri 21:30, 45", "D, Main, Fri 18:00, 30", "E, Main, Fri 12:00, 30",
-	}, formatRows(previewText(t, createSnapshot("Main"), workbook)))
+	assert.Equal(t, []string{`Columns not read: "Festival day", "Notes".`}, preview.Notices)
+}
+
+func TestAStageWrittenOnceAppliesToTheRowsBelow(t *testing.T) {
+	preview := previewText(t, createSnapshot("Main"),
+		"Stage,Act,Start,Length\nMain,A,19:00,30\n,B,20:00,30\n,C,21:00,30\nTent,D,19:00,30\n,E,20:00,30")
+
+	var stageNames []string
+	for _, row := range preview.Rows {
+		stageNames = append(stageNames, row.StageName)
+	}
+	assert.Equal(t, []string{"Main", "Main", "Main", "Tent", "Tent"}, stageNames)
+}
+
+func TestAnEmptyStageAmongFilledOnesIsAnError(t *testing.T) {
+	preview := previewText(t, createSnapshot("Main"), cleanFile+"Late Addition,,21:00,22:00")
+
+	assert.Equal(t, []string{"Line 4: the stage is missing."}, preview.Rows[2].Errors)
 }
 
 func buildZipOfSpaces(t *testing.T, byteCount int) string {

@@ -22,10 +22,10 @@ const (
 
 // acceptedHeadings lists each column's headings in order of preference.
 var acceptedHeadings = map[column][]string{
-	artistColumn:   {"artist", "artist name", "act", "act name", "band", "performer", "name", "title"},
+	artistColumn:   {"artist", "artists", "artist name", "act", "act name", "band", "performer", "name", "title"},
 	stageColumn:    {"stage", "stage name", "location", "room", "venue"},
-	startColumn:    {"start", "start time", "planned start", "starts", "time", "set time", "from"},
-	endColumn:      {"end", "end time", "planned end", "ends", "finish", "finish time", "to", "until"},
+	startColumn:    {"start", "start time", "set start", "planned start", "starts", "time", "set time", "from"},
+	endColumn:      {"end", "end time", "set end", "planned end", "ends", "finish", "finish time", "stop", "to", "until"},
 	durationColumn: {"duration", "length", "set length", "minutes", "mins"},
 	dayColumn:      {"date", "start date", "day", "weekday"},
 }
@@ -118,6 +118,37 @@ func (h header) getCell(source record, column column) string {
 		return source.cells[index]
 	}
 	return ""
+}
+
+// listCells returns the cells of the given columns in every record.
+func (h header) listCells(records []record, columns ...column) []string {
+	var cells []string
+	for _, source := range records {
+		for _, column := range columns {
+			cells = append(cells, h.getCell(source, column))
+		}
+	}
+	return cells
+}
+
+// getColumn returns the column at a cell index, or "" if that index is not read.
+func (h header) getColumn(index int) column {
+	for column, columnIndex := range h.indexes {
+		if columnIndex == index {
+			return column
+		}
+	}
+	return ""
+}
+
+func (h header) listUnreadHeadings() []string {
+	var headings []string
+	for index, cell := range h.cells {
+		if cell != "" && h.getColumn(index) == "" {
+			headings = append(headings, cell)
+		}
+	}
+	return headings
 }
 
 func (h header) validate() error {

@@ -2,6 +2,7 @@ package importer
 
 import (
 	"slices"
+	"time"
 
 	"setcall/server/internal/api"
 	"setcall/server/internal/instant"
@@ -35,21 +36,36 @@ func (k matchKey) omitStart() matchKey {
 	return matchKey{artist: k.artist, stageName: k.stageName}
 }
 
+func (k matchKey) omitArtist() matchKey {
+	return matchKey{stageName: k.stageName, start: k.start}
+}
+
+func (k matchKey) keepArtist() matchKey {
+	return matchKey{artist: k.artist}
+}
+
 // matchRows pairs an artist's nth row with that artist's nth set, first within
 // a stage and then across stages. It also returns the sets left without a row.
 func matchRows(rows []*row, sets []*existingSet) (matches map[*row]*existingSet, unmatchedSets []*existingSet) {
-	rows = slices.SortedStableFunc(slices.Values(rows), compareRowStarts)
+	rowKeys, setKeys := map[*row]matchKey{}, map[*existingSet]matchKey{}
+	countDifferences := map[matchKey]int{}
+	// A row with no start sorts right after the artist's row above it in the file.
+	sortTimes, previousStarts := map[*row]time.Time{}, map[matchKey]time.Time{}
+	for _, row := range rows {
+		rowKeys[row] = getRowKey(row)
+		key := rowKeys[row].omitStart()
+		if !row.isRepeated {
+			countDifferences[key]++
+		}
+		if row.PlannedStart != nil {
+			previousStarts[key] = row.PlannedStart.Time
+		}
+		sortTimes[row] = previousStarts[key]
+	}
+	rows = slices.SortedStableFunc(slices.Values(rows), func(a, b *row) int { return sortTimes[a].Compare(sortTimes[b]) })
 	sets = slices.SortedStableFunc(slices.Values(sets), func(a, b *existingSet) int {
 		return a.PlannedStart.Compare(b.PlannedStart.Time)
 	})
-	rowKeys, setKeys := map[*row]matchKey{}, map[*existingSet]matchKey{}
-	countDifferences := map[matchKey]int{}
-	for _, row := range rows {
-		rowKeys[row] = getRowKey(row)
-		if row.isValid() {
-			countDifferences[rowKeys[row].omitStart()]++
-		}
-	}
 	for _, set := range sets {
 		setKeys[set] = getSetKey(set)
 		countDifferences[setKeys[set].omitStart()]--
@@ -71,18 +87,18 @@ func matchRows(rows []*row, sets []*existingSet) (matches map[*row]*existingSet,
 			}
 		}
 	}
-	keepArtist := func(key matchKey) matchKey { return matchKey{artist: key.artist} }
+	isInvalid := func(row *row) bool { return !row.isValid() && !row.isRepeated }
 
+	matchBy(matchKey.omitStart, func(row *row) bool { return !row.isRepeated && countDifferences[rowKeys[row].omitStart()] == 0 })
 	// When an occurrence is added or removed, the indexes of the later ones
 	// shift, so those that kept their start are paired first.
-	matchBy(func(key matchKey) matchKey { return key }, func(row *row) bool {
-		return row.isValid() && countDifferences[rowKeys[row].omitStart()] != 0
-	})
+	matchBy(func(key matchKey) matchKey { return key }, func(*row) bool { return true })
 	matchBy(matchKey.omitStart, (*row).isValid)
 	// An invalid row keeps its set, so that a typing error does not delete it.
-	matchBy(matchKey.omitStart, func(*row) bool { return true })
-	matchBy(keepArtist, (*row).isValid)
-	matchBy(keepArtist, func(*row) bool { return true })
+	matchBy(matchKey.omitStart, isInvalid)
+	matchBy(matchKey.keepArtist, (*row).isValid)
+	matchBy(matchKey.keepArtist, isInvalid)
+	matchBy(matchKey.omitArtist, isInvalid)
 
 	return matches, slices.DeleteFunc(sets, func(set *existingSet) bool { return isMatched[set] })
 }

@@ -21,7 +21,7 @@ func Preview(data []byte, snapshot api.Snapshot, stageID *uuid.UUID) (api.Import
 	if err != nil {
 		return api.ImportPreview{}, Plan{}, err
 	}
-	rows := parseRows(source, day)
+	rows := source.parseRows(day)
 	scheduleRows(rows, day)
 
 	// A file with no stage column describes one stage and leaves the others alone.
@@ -43,6 +43,10 @@ func Preview(data []byte, snapshot api.Snapshot, stageID *uuid.UUID) (api.Import
 	}
 
 	matches, unmatchedSets := matchRows(dayRows, sets)
+	// A file with no usable row, such as another day's, says nothing about this show's sets.
+	if !slices.ContainsFunc(dayRows, (*row).isValid) {
+		unmatchedSets = nil
+	}
 	builder := newPlanBuilder(snapshot, unmatchedSets)
 	preview := api.ImportPreview{
 		Rows:             make([]api.ImportRow, 0, len(dayRows)),

@@ -91,9 +91,39 @@ func TestMissingSetsAreDeletedOnlyOnRequest(t *testing.T) {
 }
 
 func TestAnInvalidRowKeepsItsSet(t *testing.T) {
+	for name, invalidCells := range map[string]string{
+		"no start": "A,Main,TBA", "no artist": ",Main,19:00", "no stage": "A,,19:00", "invalid Unicode": "\xc4,Main,19:00",
+	} {
+		t.Run(name, func(t *testing.T) {
+			snapshot := createImportedSnapshot(t)
+
+			assert.Equal(t, snapshot, importText(t, snapshot, reviseRows("A,Main,19:00", invalidCells), true))
+		})
+	}
+}
+
+func TestAnInvalidRowCountsAsAnOccurrence(t *testing.T) {
+	for _, invalidRow := range []string{"DJ,Main,TBA,30", "DJ,Main,18:00,TBA"} {
+		t.Run(invalidRow, func(t *testing.T) {
+			snapshot := importText(t, createImportedSnapshot(t), revisionHeader+invalidRow+"\nDJ,Main,20:15,30", true)
+
+			assert.Equal(t, []string{"DJ, Main, Fri 18:00, 30", "DJ, Main, Fri 20:15, 30"}, formatSets(snapshot))
+		})
+	}
+}
+
+func TestARepeatedRowDoesNotCountAsAnOccurrence(t *testing.T) {
+	snapshot := importText(t, createSnapshot("Main"), revisionHeader+"DJ,Main,18:00,30\nDJ,Main,20:00,30\nDJ,Main,22:00,30", false)
+
+	snapshot = importText(t, snapshot, revisionHeader+"DJ,Main,18:00,30\nDJ,Main,18:00,30\nDJ,Main,20:00,30", true)
+
+	assert.Equal(t, []string{"DJ, Main, Fri 18:00, 30", "DJ, Main, Fri 20:00, 30"}, formatSets(snapshot))
+}
+
+func TestAFileForAnotherDayDeletesNothing(t *testing.T) {
 	snapshot := createImportedSnapshot(t)
 
-	assert.Equal(t, snapshot, importText(t, snapshot, reviseRows("A,Main,19:00", "A,Main,TBA"), true))
+	assert.Equal(t, snapshot, importText(t, snapshot, revisionHeader+"X,Main,2027-07-17 19:00,30", true))
 }
 
 func TestALiveOrDoneSetIsNeverTouched(t *testing.T) {

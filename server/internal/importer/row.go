@@ -1,7 +1,7 @@
 package importer
 
 import (
-	"cmp"
+	"errors"
 	"fmt"
 	"strings"
 	"time"
@@ -11,6 +11,8 @@ import (
 	"setcall/server/internal/api"
 	"setcall/server/internal/show"
 )
+
+var errNotUnicode = errors.New("is not valid Unicode text. Save the file as CSV UTF-8 or .xlsx")
 
 // row is a record as it was understood.
 type row struct {
@@ -26,10 +28,20 @@ type row struct {
 	// isOpenEnded marks a row with neither an end nor a duration.
 	isOpenEnded bool
 	isOtherDay  bool
+	// isRepeated marks a row with the artist, stage and start of an earlier one.
+	isRepeated bool
 }
 
 func (r *row) addError(format string, arguments ...any) {
 	r.Errors = append(r.Errors, fmt.Sprintf("Line %d: %s.", r.LineNumber, fmt.Sprintf(format, arguments...)))
+}
+
+// addCellError names invalid Unicode in place of cause, which then only follows from it.
+func (r *row) addCellError(column column, cell string, cause error) {
+	if strings.ContainsRune(cell, utf8.RuneError) {
+		cause = errNotUnicode
+	}
+	r.addError("the %s %s %v", column, quoteValue(cell), cause)
 }
 
 func (r *row) addWarning(format string, arguments ...any) {
@@ -40,51 +52,19 @@ func (r *row) isValid() bool {
 	return len(r.Errors) == 0
 }
 
-// parseRows reads every cell, and leaves the placement in time to scheduleRows.
-func parseRows(source table, day showDay) []*row {
-	var datedCells []string
-	for _, record := range source.records {
-		datedCells = append(datedCells, source.header.getCell(record, dayColumn), source.header.getCell(record, startColumn))
-	}
-	parser := timeParser{showDate: day.date, dateOrder: detectDateOrder(datedCells)}
-
-	rows := make([]*row, 0, len(source.records))
-	dayText := ""
-	for _, record := range source.records {
-		if text, isSection := getDaySection(record, source.header, parser); isSection {
-			dayText = text
-			continue
-		}
-		// An empty day continues the one above, as under a merged cell.
-		// A row with no start may be a note, which belongs to no day.
-		rowDayText := truncateText(source.header.getCell(record, dayColumn), maxTimeTextLength)
-		dayText = cmp.Or(rowDayText, dayText)
-		if source.header.getCell(record, startColumn) != "" {
-			rowDayText = dayText
-		}
-		rows = append(rows, parseRow(record, source.header, rowDayText, parser))
-	}
-	return rows
-}
-
-// getDaySection recognizes a row that holds only a day, such as "Saturday".
-func getDaySection(source record, header header, parser timeParser) (text string, isSection bool) {
-	text = source.cells[len(source.cells)-1]
-	if strings.Join(source.cells, "") != text || dateSerialPattern.MatchString(text) {
-		return "", false
-	}
-	if _, isClock := parseClock(text); isClock && header.getCell(source, startColumn) == text {
-		return "", false
-	}
-	_, err := parseDate(text, parser.showDate, parser.dateOrder)
-	return text, !isNotDate(err)
-}
-
-func parseRow(source record, header header, dayText string, parser timeParser) *row {
+func parseRow(source record, header header, dayText, stageText string, parser timeParser) *row {
 	result := &row{ImportRow: api.ImportRow{LineNumber: source.lineNumber, Errors: []string{}, Warnings: []string{}}}
+	if strings.HasPrefix(source.cells[0], "//") {
+		result.Artist = truncateText(strings.Join(source.cells, " "), maxQuotedLength)
+		result.addError("this row is a comment")
+		return result
+	}
+	if source.warning != "" {
+		result.addWarning("%s", source.warning)
+	}
 	result.Artist = result.parseName(artistColumn, header.getCell(source, artistColumn))
 	if header.hasColumn(stageColumn) {
-		result.StageName = result.parseName(stageColumn, header.getCell(source, stageColumn))
+		result.StageName = result.parseName(stageColumn, stageText)
 	}
 	result.parseTimes(source, header, parser)
 
@@ -92,10 +72,10 @@ func parseRow(source record, header header, dayText string, parser timeParser) *
 	if dayText != "" && !hasOwnDate {
 		date, err := parseDate(dayText, parser.showDate, parser.dateOrder)
 		if err != nil {
-			result.addError("the day %s %v", quoteValue(dayText), err)
+			result.addCellError(dayColumn, dayText, err)
 			result.start = nil
 		}
-		result.date, result.isWeekday = date, !strings.ContainsAny(dayText, "0123456789")
+		result.date, result.isWeekday = date, isWeekdayOnly(dayText)
 	}
 	if len(source.cells) > len(header.cells) {
 		result.addWarning("Text after the last heading was left out: %s.", quoteValues(source.cells[len(header.cells):]))
@@ -110,7 +90,7 @@ func (r *row) parseName(column column, cell string) string {
 	case cell == "":
 		r.addError("the %s is missing", column)
 	case strings.ContainsRune(cell, utf8.RuneError):
-		r.addError("the %s %s is not valid Unicode text. Save the file as CSV UTF-8 or .xlsx", column, quoteValue(cell))
+		r.addCellError(column, cell, errNotUnicode)
 	case strings.ContainsFunc(cell, unicode.IsControl):
 		r.addError("the %s %s contains a control character", column, quoteValue(cell))
 	case err != nil:
@@ -128,15 +108,15 @@ func (r *row) parseTimes(source record, header header, parser timeParser) {
 	} else if startText == "" {
 		r.addError("the start is missing")
 	} else {
-		r.addError("the start %s %v", quoteValue(startText), err)
+		r.addCellError(startColumn, startText, err)
 	}
 
 	endText := getOptionalCell(source, header, endColumn)
 	if endText != "" {
-		if end, err := parser.parseTime(endText); err == nil {
+		if end, err := parser.parseCell(endText); err == nil {
 			r.end = &end
 		} else {
-			r.addError("the end %s %v", quoteValue(endText), err)
+			r.addCellError(endColumn, endText, err)
 		}
 	}
 
@@ -145,7 +125,7 @@ func (r *row) parseTimes(source record, header header, parser timeParser) {
 		if seconds, err := parseDuration(durationText, header.durationUnit); err == nil {
 			r.statedSeconds = &seconds
 		} else {
-			r.addError("the duration %s %v", quoteValue(durationText), err)
+			r.addCellError(durationColumn, durationText, err)
 		}
 	}
 

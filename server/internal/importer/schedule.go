@@ -130,7 +130,7 @@ func (r *row) setDuration(seconds int) {
 // start, refuses repeated rows and warns about overlaps.
 func checkStageRows(rows []*row) {
 	rows = slices.DeleteFunc(slices.Clone(rows), func(row *row) bool { return row.PlannedStart == nil })
-	slices.SortStableFunc(rows, compareRowStarts)
+	slices.SortStableFunc(rows, func(a, b *row) int { return a.PlannedStart.Compare(b.PlannedStart.Time) })
 
 	type slot struct {
 		artist string
@@ -146,6 +146,7 @@ func checkStageRows(rows []*row) {
 		key := slot{foldName(row.Artist), *row.PlannedStart}
 		switch lineNumber, isRepeated := lineNumbersBySlot[key]; {
 		case isRepeated:
+			row.isRepeated = true
 			row.addError("this row repeats line %d", lineNumber)
 		case row.isOpenEnded && nextIndex < len(rows):
 			row.setDuration(int(rows[nextIndex].PlannedStart.Sub(row.PlannedStart.Time).Seconds()))
@@ -164,19 +165,5 @@ func checkStageRows(rows []*row) {
 			}
 		}
 		previous = row
-	}
-}
-
-// compareRowStarts sorts rows with no start last.
-func compareRowStarts(a, b *row) int {
-	switch {
-	case a.PlannedStart != nil && b.PlannedStart != nil:
-		return a.PlannedStart.Compare(b.PlannedStart.Time)
-	case a.PlannedStart != nil:
-		return -1
-	case b.PlannedStart != nil:
-		return 1
-	default:
-		return 0
 	}
 }

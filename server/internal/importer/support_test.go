@@ -149,14 +149,15 @@ func buildLargeCSV(rowCount int) string {
 	return text.String()
 }
 
+// buildLargeWorkbook repeats no number, which is the slowest case for the reader.
 func buildLargeWorkbook(t testing.TB, rowCount int) string {
 	t.Helper()
-	rows := [][]any{{"Artist", "Stage", "Start", "End"}}
+	rows := [][]any{{"Artist", "Stage", "Start", "End", "Fee"}}
 	for index := range rowCount {
-		start := float64(18*60+index%100*5) / (24 * 60)
+		start := 46584.5 + float64(index*5)/(24*3600)
 		rows = append(rows, []any{
 			fmt.Sprint("Act ", index), fmt.Sprint("Stage ", index/100),
-			formattedCell{start, "hh:mm"}, formattedCell{start + 5.0/(24*60), "hh:mm"},
+			formattedCell{start, "d/m/yy hh:mm"}, formattedCell{start + 5.0/(24*60), "hh:mm"}, index,
 		})
 	}
 	return buildWorkbook(t, sheet{"Lineup", rows})

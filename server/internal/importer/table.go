@@ -4,6 +4,7 @@ package importer
 
 import (
 	"bytes"
+	"fmt"
 	"slices"
 	"strconv"
 	"strings"
@@ -42,10 +43,13 @@ var (
 type record struct {
 	lineNumber int
 	cells      []string
+	// warning is the reader's doubt about the row, or "".
+	warning string
 }
 
-// table is a header and the records below it.
+// table is a header and the records above and below it.
 type table struct {
+	titles  []record
 	header  header
 	records []record
 	notices []string
@@ -65,10 +69,14 @@ func buildTable(records []record) (table, error) {
 	if len(records) == 0 {
 		return table{}, errEmptyFile
 	}
+	if len(records) > maxRecordCount {
+		return table{}, errTooManyRows
+	}
 	header, headerIndex := findHeader(records)
 	if err := header.validate(); err != nil {
 		return table{}, err
 	}
+	titles := records[:headerIndex]
 	// Printed schedules repeat the header on every page.
 	records = slices.DeleteFunc(records[headerIndex+1:], func(candidate record) bool {
 		return slices.Equal(candidate.cells, header.cells)
@@ -79,22 +87,31 @@ func buildTable(records []record) (table, error) {
 	if len(records) > maxRowCount {
 		return table{}, errTooManyRows
 	}
-	return table{header: header, records: records}, nil
+	result := table{titles: titles, header: header, records: records}
+	if headings := header.listUnreadHeadings(); len(headings) > 0 {
+		result.addNotice("Columns not read: %s.", quoteValues(headings))
+	}
+	return result, nil
 }
 
-// appendRecord normalizes cells in place and appends them unless all are empty.
-func appendRecord(records []record, lineNumber int, cells []string) []record {
+func (t *table) addNotice(format string, arguments ...any) {
+	t.notices = append(t.notices, fmt.Sprintf(format, arguments...))
+}
+
+// appendRecord normalizes the cells of source in place, and appends a copy unless all are empty.
+func appendRecord(records []record, source record) []record {
 	cellCount := 0
-	for index, cell := range cells {
-		cells[index] = collapseSpaces(cell)
-		if cells[index] != "" {
+	for index, cell := range source.cells {
+		source.cells[index] = collapseSpaces(cell)
+		if source.cells[index] != "" {
 			cellCount = index + 1
 		}
 	}
 	if cellCount == 0 {
 		return records
 	}
-	return append(records, record{lineNumber, slices.Clone(cells[:cellCount])})
+	source.cells = slices.Clone(source.cells[:cellCount])
+	return append(records, source)
 }
 
 var invisibleCharacters = strings.NewReplacer("\u200b", "", "\ufeff", "")

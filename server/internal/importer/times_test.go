@@ -3,8 +3,10 @@ package importer_test
 import (
 	"fmt"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 )
 
 var expectedStarts = map[string]string{
@@ -14,13 +16,17 @@ var expectedStarts = map[string]string{
 	"２２：１５": "Fri 22:15", "46584.8125": "Fri 19:30", "2027/07/16 19:45": "Fri 19:45", "2027-07-17 00:45": "Sat 00:45",
 	"2027-07-16T19:45": "Fri 19:45", "2027-07-16T18:45:00.000Z": "Fri 19:45", "2027-07-16T14:45-04:00": "Fri 19:45",
 	"2027-07-16 18:45:00 UTC": "Fri 19:45", "16/07/2027 19:45": "Fri 19:45", "7/16/27 7:45 PM": "Fri 19:45",
-	"Fri 19:45": "Fri 19:45", "July 16, 2027 at 7:45pm": "Fri 19:45",
+	"Fri 19:45": "Fri 19:45", "July 16, 2027 at 7:45pm": "Fri 19:45", "16 July 2027 - 19:45": "Fri 19:45", "16.07.27 - 19:45": "Fri 19:45",
+	"22,15": "Fri 22:15", "19.45.00": "Fri 19:45", "12 noon": "Fri 12:00", "12:00 midnight": "Sat 00:00",
+	"1899-12-30 19:45:00": "Fri 19:45", "1900-01-01 00:30:00": "Sat 00:30",
 }
 
 var expectedRanges = map[string]string{
 	"22:00 - 00:00": "Fri 22:00, 120", "22:00\u00a0–\u00a000:00": "Fri 22:00, 120", "2200—2300": "Fri 22:00, 60",
 	"22.00−22.40": "Fri 22:00, 40", "7-8pm": "Fri 19:00, 60", "11:30 to 12:15am": "Fri 23:30, 45", "10pm-11:00": "Fri 22:00, 60",
 	"23:00-25:30": "Fri 23:00, 150", "05:30-06:30": "Sat 05:30, 60", "2027-07-16 22:00-01:00": "Fri 22:00, 180",
+	"Fri 20.10 - 21.00": "Fri 20:10, 50", "2027-07-16 22:00:00-23:00": "Fri 22:00, 60", "7pm-8": "Fri 19:00, 60",
+	"10pm till 11pm": "Fri 22:00, 60", "22:00 -- 23:00": "Fri 22:00, 60",
 }
 
 var expectedMinutes = map[string]string{
@@ -48,6 +54,51 @@ func TestRangeFormats(t *testing.T) {
 	}
 }
 
+// A start such as 20:10 or 12:30 also spells a day and a month.
+func TestARangeIsReadAtEveryMinuteOfTheDay(t *testing.T) {
+	for _, layout := range []string{"15:04", "15.04", "1504", "3:04 PM"} {
+		t.Run(layout, func(t *testing.T) {
+			for hour := 6; hour < 30; hour++ {
+				text := "Act\tTime\n"
+				var expectedRows []string
+				for minute := range 60 {
+					start := time.Date(2027, time.July, 16, hour, minute, 0, 0, london)
+					text += fmt.Sprintf("A\t%s - %s\n", start.Format(layout), start.Add(45*time.Minute).Format(layout))
+					expectedRows = append(expectedRows, formatSlot("A", "Main", start, 45*60))
+				}
+
+				require.Equal(t, expectedRows, formatRows(previewText(t, createSnapshot("Main"), text)))
+			}
+		})
+	}
+}
+
+func TestZerosThatASpreadsheetRemovedFromTimesAreRestored(t *testing.T) {
+	for name, rows := range map[string]string{
+		"22.15": "A,22,22.3\nB,23.15,0\nC,0.3,1.1",
+		"2215":  "A,2200,2230\nB,2315,0\nC,30,110",
+	} {
+		t.Run(name, func(t *testing.T) {
+			preview := previewText(t, createSnapshot("Main"), "Act,Start,End\n"+rows)
+
+			assert.Equal(t, []string{"A, Main, Fri 22:00, 30", "B, Main, Fri 23:15, 45", "C, Main, Sat 00:30, 40"}, formatRows(preview))
+		})
+	}
+}
+
+func TestAMorningTimeIsMarkedUnlessTheFileUsesThe24HourClock(t *testing.T) {
+	expectedWarnings := []string{"No AM or PM given, so 8:15 was read as AM. Check it."}
+	for otherTime, expectedWarnings := range map[string][]string{
+		"11:00": expectedWarnings, "7pm": expectedWarnings, "19:00": {}, "07:00": {},
+	} {
+		t.Run(otherTime, func(t *testing.T) {
+			preview := previewText(t, createSnapshot("Main"), "Act,Start,Length\nA,8:15,30\nB,"+otherTime+",30")
+
+			assert.Equal(t, expectedWarnings, preview.Rows[0].Warnings)
+		})
+	}
+}
+
 func TestDurationFormats(t *testing.T) {
 	for text, minutes := range expectedMinutes {
 		t.Run(text, func(t *testing.T) {
@@ -69,6 +120,12 @@ func TestAnInvalidRowNamesItsLineAndCause(t *testing.T) {
 		"A,TBA,20:00":                        `the start "TBA" is not a time`,
 		"A,15,20:00":                         `the start "15" is not a time`,
 		"A,16 July 2027,20:00":               `the start "16 July 2027" is not a time`,
+		"A,16 July 2026,21:00":               `the start "16 July 2026" is not a time`,
+		"A,16.07.27,18:00":                   `the start "16.07.27" is not a time`,
+		"A,19:00\x9620:00":                   "the start \"19:00\ufffd20:00\" is not valid Unicode text",
+		"A,19:00,,1.30h":                     `the duration "1.30h" is not a length`,
+		"A,19:00,20:00,,Thu 16 July":         `the day "Thu 16 July" has the wrong weekday: 16 July 2027 is a Friday`,
+		"// A,19:00,20:00":                   "this row is a comment",
 		"A,19:00,late":                       `the end "late" is not a time`,
 		"A":                                  "the start is missing",
 		",19:00,20:00":                       "the artist is missing",
@@ -117,41 +174,4 @@ func TestAnOverlapIsAWarning(t *testing.T) {
 	preview := previewText(t, createSnapshot("Main"), "Act,Time\nA,19:00-20:00\nB,19:55-21:00")
 
 	assert.Equal(t, []string{"Overlaps A by 5 min."}, preview.Rows[1].Warnings)
-}
-
-func TestOnlyTheShowDayIsTaken(t *testing.T) {
-	for name, rows := range map[string]string{
-		"weekdays":             "Thu,X,20:00\nFriday,A,20:00\nFRI,B,00:45\nSat,Y,20:00\nSat,Z,00:45",
-		"calendar weekdays":    "Fri,X,00:45\nFri,A,20:00\nSat,B,00:45\nThu,Y,20:00\nThu,Z,21:00",
-		"calendar dates":       "2027-07-16,X,00:45\n2027-07-15,Y,20:00\n16 July,A,20:00\n17-Jul-27,B,00:45\n17.7.2027,Z,20:00",
-		"dates of the evening": "16/07/2027,A,20:00\n16/07/2027,B,00:45\n17/07/2027,X,20:00\n17/07/2027,Y,00:45\n07/08/2027,Z,20:00",
-		"merged day cells":     "Fri 16th,A,20:00\n,B,00:45\nSat 17th,X,20:00\n,Y,TBA\n,Z,21:00",
-		"day section rows":     "Friday\n,A,20:00\n,B,00:45\nSaturday 17 July\n,X,20:00\n,Y,21:00\n,Z,22:00",
-		"dates in the start":   ",X,2027/07/16 05:59\n,A,2027/07/16 20:00\n,B,2027/07/17 00:45\n,Y,2027/07/17 06:00\n,Z,2027/07/17 20:00",
-	} {
-		t.Run(name, func(t *testing.T) {
-			preview := previewText(t, createSnapshot("Main"), "Day,Act,Start\n"+rows)
-
-			assert.Equal(t, []string{"A, Main, Fri 20:00, 285", "B, Main, Sat 00:45, 60"}, formatRows(preview))
-			assert.Equal(t, 3, preview.OtherDayRowCount)
-		})
-	}
-}
-
-func TestANoteBelowAnotherDayIsListed(t *testing.T) {
-	preview := previewText(t, createSnapshot("Main"), "Act,Start,Day\nA,19:00,Sunday\nTimes may change")
-
-	assert.Equal(t, []string{"Line 3: the start is missing."}, formatRows(preview))
-}
-
-func TestADurationIsElapsedTimeAcrossAClockChange(t *testing.T) {
-	preview := previewText(t, createSnapshotOn("2027-10-30", "Main"), "Act,Time\nA,00:30-02:30")
-
-	assert.Equal(t, []string{"A, Main, Sun 00:30, 180"}, formatRows(preview))
-}
-
-func TestATimeThatAClockChangeSkipsIsRefused(t *testing.T) {
-	preview := previewText(t, createSnapshotOn("2027-03-27", "Main"), "Act,Time\nA,01:30-03:00")
-
-	assert.Equal(t, []string{"Line 2: 01:30 on 28 March does not exist in Europe/London, because the clocks go forward."}, formatRows(preview))
 }

@@ -2,9 +2,7 @@ package importer
 
 import (
 	"bytes"
-	"cmp"
 	"errors"
-	"fmt"
 
 	"github.com/xuri/excelize/v2"
 
@@ -12,6 +10,11 @@ import (
 )
 
 const maxSheetCount = 100
+
+type sheet struct {
+	name   string
+	header header
+}
 
 type workbookReader struct {
 	file       *excelize.File
@@ -36,78 +39,82 @@ func readWorkbook(data []byte, day showDay) (result table, err error) {
 		return table{}, errFileFormat
 	}
 	reader := workbookReader{file: file, isDate1904: properties.Date1904 != nil && *properties.Date1904}
-	sheetName, notices, err := reader.chooseSheet(day)
+	sheets, err := reader.listSheets()
 	if err != nil {
 		return table{}, err
 	}
-	records, err := reader.readRecords(sheetName, maxRecordCount+1)
+	chosenSheet, validNames := chooseSheet(sheets, day)
+	records, err := reader.readRecords(chosenSheet, maxRecordCount+1)
 	if err != nil {
 		return table{}, err
-	}
-	if len(records) > maxRecordCount {
-		return table{}, errTooManyRows
 	}
 	result, err = buildTable(records)
-	result.notices = notices
+	if len(validNames) > 1 {
+		result.addNotice("Only the sheet %s was read, out of %s. Paste another sheet's rows to import them.",
+			quoteValue(chosenSheet.name), quoteValues(validNames))
+	}
 	return result, err
 }
 
-// chooseSheet prefers, among the visible sheets with a valid header, one named
-// for the show's day, and then the first. The notices name the others.
-func (r *workbookReader) chooseSheet(day showDay) (sheetName string, notices []string, err error) {
-	sheetNames := r.file.GetSheetList()
-	if len(sheetNames) > maxSheetCount {
-		return "", nil, apierror.TooLarge.WithMessage("The workbook has more than the limit of %d sheets.", maxSheetCount)
+// listSheets returns the visible sheets that have content. It fails if there is none.
+func (r *workbookReader) listSheets() ([]sheet, error) {
+	names := r.file.GetSheetList()
+	if len(names) > maxSheetCount {
+		return nil, apierror.TooLarge.WithMessage("The workbook has more than the limit of %d sheets.", maxSheetCount)
 	}
-	var firstName, dayName string
-	var validNames []string
-	for _, name := range sheetNames {
+	var sheets []sheet
+	for _, name := range names {
 		if isVisible, err := r.file.GetSheetVisible(name); err != nil || !isVisible {
 			continue
 		}
-		records, err := r.readRecords(name, maxTitleRowCount)
+		records, err := r.readRecords(sheet{name: name}, maxTitleRowCount)
 		if err != nil {
-			return "", nil, err
+			return nil, err
 		}
-		if len(records) == 0 {
-			continue
-		}
-		firstName = cmp.Or(firstName, name)
-		if header, _ := findHeader(records); header.hasRequiredColumns() {
-			validNames = append(validNames, name)
-			if date, err := parseDate(name, day.date, unknownOrder); err == nil && date.Equal(day.date) {
-				dayName = cmp.Or(dayName, name)
-			}
+		if len(records) > 0 {
+			header, _ := findHeader(records)
+			sheets = append(sheets, sheet{name, header})
 		}
 	}
-	if firstName == "" {
-		return "", nil, errEmptyFile
+	if len(sheets) == 0 {
+		return nil, errEmptyFile
 	}
-	if len(validNames) == 0 {
-		return firstName, nil, nil
-	}
-	sheetName = cmp.Or(dayName, validNames[0])
-	if len(validNames) > 1 {
-		notices = append(notices, fmt.Sprintf("Only the sheet %s was read, out of %s. Paste another sheet's rows to import them.", quoteValue(sheetName), quoteValues(validNames)))
-	}
-	return sheetName, notices, nil
+	return sheets, nil
 }
 
-// readRecords reads the sheet twice in step, because only the stored and the
+// chooseSheet prefers, among the sheets with a valid header, one named for the
+// show's day, and then the first.
+func chooseSheet(sheets []sheet, day showDay) (chosenSheet sheet, validNames []string) {
+	chosenSheet = sheets[0]
+	isNamedForDay := false
+	for _, candidate := range sheets {
+		if !candidate.header.hasRequiredColumns() {
+			continue
+		}
+		date, err := parseDate(candidate.name, day.date, unknownOrder)
+		if isMatch := err == nil && date.Equal(day.date); len(validNames) == 0 || (isMatch && !isNamedForDay) {
+			chosenSheet, isNamedForDay = candidate, isMatch
+		}
+		validNames = append(validNames, candidate.name)
+	}
+	return chosenSheet, validNames
+}
+
+// readRecords reads the sheet with two iterators, because only the stored and the
 // displayed value together tell the time 0.5 (noon) from the number 0.5.
-func (r *workbookReader) readRecords(sheetName string, maxCount int) (records []record, err error) {
-	storedRows, err := r.file.Rows(sheetName)
+func (r *workbookReader) readRecords(source sheet, maxCount int) (records []record, err error) {
+	storedRows, err := r.file.Rows(source.name)
 	if err != nil {
 		return nil, errFileFormat
 	}
-	displayedRows, err := r.file.Rows(sheetName)
+	displayedRows, err := r.file.Rows(source.name)
 	if err != nil {
 		return nil, errFileFormat
 	}
 	defer func() { err = errors.Join(err, storedRows.Close(), displayedRows.Close()) }()
 
-	formatter := numberFormatter{isDate1904: r.isDate1904, texts: map[numberKey]string{}}
-	for lineNumber := 1; len(records) < maxCount && storedRows.Next() && displayedRows.Next(); lineNumber++ {
+	formatter := numberFormatter{header: source.header, isDate1904: r.isDate1904, displayedRows: displayedRows, texts: map[numberKey]string{}}
+	for lineNumber := 1; len(records) < maxCount && storedRows.Next(); lineNumber++ {
 		cells, err := storedRows.Columns(excelize.Options{RawCellValue: true})
 		if err != nil || lineNumber > excelize.TotalRows {
 			return nil, errFileFormat
@@ -115,7 +122,7 @@ func (r *workbookReader) readRecords(sheetName string, maxCount int) (records []
 		if r.cellCount += len(cells); r.cellCount > maxCellCount {
 			return nil, errTooManyCells
 		}
-		if err := formatter.formatRow(cells, displayedRows); err != nil {
+		if err := formatter.formatRow(cells, lineNumber); err != nil {
 			return nil, errFileFormat
 		}
 		for _, cell := range cells {
@@ -124,7 +131,11 @@ func (r *workbookReader) readRecords(sheetName string, maxCount int) (records []
 		if r.textBytes > maxExpandedBytes {
 			return nil, errWorkbookTooLarge
 		}
-		records = appendRecord(records, lineNumber, cells)
+		warning := ""
+		if storedRows.GetRowOpts().Hidden {
+			warning = "This row is hidden in the workbook. Check that the set is still on."
+		}
+		records = appendRecord(records, record{lineNumber, cells, warning})
 	}
 	if storedRows.Error() != nil {
 		return nil, errFileFormat
