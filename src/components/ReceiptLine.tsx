@@ -1,8 +1,15 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAppTheme } from "../app/theme";
+import {
+  formatScreenNames,
+  MAX_NAMED_SCREEN_COUNT,
+} from "../core/i18n/formatScreenNames";
 import { useCueReceipt, useEmergencyReceipt } from "../hooks/useReceipt";
 import type { Cue, Emergency } from "../models/protocol";
 import type { Receipt } from "../models/receipts";
+import { Button } from "./Button";
 import type { IconName } from "./Icon";
 import { StatusLine } from "./StatusLine";
 import type { Tone } from "./tone";
@@ -16,33 +23,25 @@ const STATUS_STYLES = {
   complete: ["check-all", "running"],
 } as const satisfies Record<Receipt["status"], [IconName, Tone]>;
 
-const MAX_NAMED_SCREEN_COUNT = 3;
-
 interface Props {
   receipt: Receipt;
   noun: "monitors" | "screens";
   verb?: "shown" | "flash" | "clear";
+  maxNameCount?: number;
   color?: string;
   numberOfLines?: number;
 }
 
-function ReceiptLine({ receipt, noun, verb = "shown", ...lineProps }: Props) {
+function ReceiptLine({
+  receipt,
+  noun,
+  verb = "shown",
+  maxNameCount,
+  ...lineProps
+}: Props) {
   const { t } = useTranslation("cues");
   const { status, shownCount, targetCount, missingScreens } = receipt;
   const [icon, tone] = STATUS_STYLES[status];
-
-  function getMissingText(): string {
-    const names = missingScreens
-      .slice(0, MAX_NAMED_SCREEN_COUNT)
-      .map(({ name, isReachable }) =>
-        isReachable ? name : t("receipt.offlineScreen", { name }),
-      )
-      .join(", ");
-    const count = missingScreens.length - MAX_NAMED_SCREEN_COUNT;
-    return count > 0
-      ? t("receipt.missingMore", { names, count })
-      : t("receipt.missing", { names });
-  }
 
   function getText(): string {
     if (status === "noScreens") return t(`receipt.none.${noun}`);
@@ -51,9 +50,9 @@ function ReceiptLine({ receipt, noun, verb = "shown", ...lineProps }: Props) {
     const countText = t(`receipt.${verb}`, {
       fraction: t(`receipt.${noun}`, { shownCount, count: targetCount }),
     });
-    return status === "complete"
-      ? countText
-      : `${countText}\n${getMissingText()}`;
+    if (status === "complete") return countText;
+    const names = formatScreenNames(missingScreens, maxNameCount);
+    return `${countText}\n${t("receipt.missing", { names })}`;
   }
 
   return <StatusLine icon={icon} text={getText()} tone={tone} {...lineProps} />;
@@ -78,14 +77,34 @@ export function CueReceiptLine({
   );
 }
 
-/** Says which screens have drawn `emergency`, from their own reports. */
-export function EmergencyReceiptLine({
-  emergency,
-  color,
-}: {
-  emergency: Emergency;
-  color?: string;
-}) {
+/** Says which screens have drawn `emergency`, from their own reports, on its red card. */
+export function EmergencyReceiptLine({ emergency }: { emergency: Emergency }) {
+  const { t } = useTranslation("cues");
+  const { colors } = useAppTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
   const receipt = useEmergencyReceipt(emergency);
-  return <ReceiptLine receipt={receipt} noun="screens" color={color} />;
+  const count = receipt.missingScreens.length;
+  return (
+    <>
+      <ReceiptLine
+        receipt={receipt}
+        noun="screens"
+        color={colors.onEmergency}
+        maxNameCount={isExpanded ? count : undefined}
+      />
+      {receipt.status === "partial" && count > MAX_NAMED_SCREEN_COUNT && (
+        <Button
+          isCompact
+          variant="emergency"
+          icon={isExpanded ? "chevron-up" : "chevron-down"}
+          label={
+            isExpanded
+              ? t("receipt.showFewer")
+              : t("receipt.showAll", { count })
+          }
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </>
+  );
 }

@@ -122,6 +122,10 @@ export function getDisplayContent(
   };
 }
 
+export function isBlackedOut({ cue, emergencies }: DisplayContent): boolean {
+  return cue?.kind === "blackout" && emergencies.length === 0;
+}
+
 /** Cuts `content` to the sets that a preview needs, for `screen.report`. */
 export function trimDisplayContent(content: DisplayContent): DisplayContent {
   const { stage, role } = content;

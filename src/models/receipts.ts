@@ -3,7 +3,7 @@ import { parseInstant } from "./instant";
 import type { Cue, Emergency, PairedScreen, ScreenReport } from "./protocol";
 
 /** How long a reachable screen may take to report before it is named as missing. */
-const REPORT_TIMEOUT_MS = 3000;
+export const REPORT_TIMEOUT_MS = 3000;
 
 export interface ReceiptContext {
   screens: PairedScreen[];
@@ -12,6 +12,11 @@ export interface ReceiptContext {
   /** Whether the action still waits for the server's acknowledgement. */
   isPending: boolean;
   isReportOverdue: boolean;
+}
+
+export interface ScreenSummary {
+  name: string;
+  isReachable: boolean;
 }
 
 export interface Receipt {
@@ -24,7 +29,7 @@ export interface Receipt {
     | "complete";
   targetCount: number;
   shownCount: number;
-  missingScreens: { name: string; isReachable: boolean }[];
+  missingScreens: ScreenSummary[];
 }
 
 export function isReportOverdue(issuedAt: string, nowMs: number): boolean {
@@ -37,6 +42,16 @@ export function isScreenReachable(
   isOnline: boolean,
 ): boolean {
   return link === "local" || (link === "internet" && isOnline);
+}
+
+function summarizeScreen(
+  screen: PairedScreen,
+  isOnline: boolean,
+): ScreenSummary {
+  return {
+    name: screen.name,
+    isReachable: isScreenReachable(screen, isOnline),
+  };
 }
 
 export function getStageMonitors(
@@ -61,10 +76,7 @@ function getReceipt(
     isShownIn(screen.report);
   const missingScreens = targets
     .filter((screen) => !isShownOn(screen))
-    .map((screen) => ({
-      name: screen.name,
-      isReachable: isScreenReachable(screen, isOnline),
-    }));
+    .map((screen) => summarizeScreen(screen, isOnline));
   const shownCount = targets.length - missingScreens.length;
 
   function getStatus(): Receipt["status"] {
@@ -130,4 +142,19 @@ export function getEmergencyReceipt(
     ({ content }) => content.emergencies.some(({ id }) => id === emergency.id),
     context,
   );
+}
+
+/** The screens whose last report still contains one of `clearedEmergencyIds`. */
+export function getUnclearedScreens(
+  screens: PairedScreen[],
+  clearedEmergencyIds: string[],
+  isOnline: boolean,
+): ScreenSummary[] {
+  return screens
+    .filter(({ report }) =>
+      report?.content.emergencies.some(({ id }) =>
+        clearedEmergencyIds.includes(id),
+      ),
+    )
+    .map((screen) => summarizeScreen(screen, isOnline));
 }

@@ -93,6 +93,17 @@ it("addresses a text cue to no set between sets", async () => {
   expect(getActiveCue()).toMatchObject({ kind: "wrap_up", setId: null });
 });
 
+it("disarms Clear when another operator sends a cue", async () => {
+  const { server, stage, user } = await renderSheet();
+  await user.press(screen.getByRole("button", { name: "Clear" }));
+  server.sendAction({
+    name: "cue.send",
+    payload: { stageId: stage.id, kind: "blackout" },
+  });
+  await advanceTime();
+  expect(screen.queryByRole("button", { name: /^Tap again/ })).toBeNull();
+});
+
 it("disarms when the live set changes", async () => {
   const { server, stage, user } = await renderSheet();
   await user.press(screen.getByRole("button", { name: "Final song" }));
@@ -124,6 +135,18 @@ describe("a custom cue", () => {
     expect(screen.queryByLabelText("Custom cue")).toBeNull();
     await openSheet();
     expect(getField()).toHaveDisplayValue("One more");
+  });
+
+  it("can be restored after a chip replaces it", async () => {
+    const { user } = await renderSheet({
+      historyPages: [[{ kind: "custom", text: "One more song" }]],
+    });
+    await user.paste(screen.getByLabelText("Custom cue"), "Tech on stage left");
+    await user.press(screen.getByRole("button", { name: "One more song" }));
+    await user.press(screen.getByRole("button", { name: "Undo" }));
+    expect(screen.getByLabelText("Custom cue")).toHaveDisplayValue(
+      "Tech on stage left",
+    );
   });
 
   it("is filled in by a recent cue's chip", async () => {

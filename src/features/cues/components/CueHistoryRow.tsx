@@ -9,7 +9,7 @@ import { CUE_ICONS } from "../../../components/cueIcons";
 import { Icon } from "../../../components/Icon";
 import { StateChip } from "../../../components/StateChip";
 import { pendingActionsAtom } from "../../../core/state/queue";
-import { pairedScreensAtom } from "../../../core/state/screens";
+import { knownScreensAtom } from "../../../core/state/screens";
 import { useCueLabel } from "../../../hooks/useCueLabel";
 import { useCueReceipt } from "../../../hooks/useReceipt";
 import { useTimeFormatter } from "../../../hooks/useTimeFormatter";
@@ -29,7 +29,7 @@ export function CueHistoryRow({ cue, isInForce }: Props) {
     ({ payload }) => payload.actionId === cue.id,
   );
   const screenName =
-    useAtomValue(pairedScreensAtom).find(({ id }) => id === cue.screenId)
+    useAtomValue(knownScreensAtom).find(({ id }) => id === cue.screenId)
       ?.name ?? t("history.oneScreen");
   return (
     <View role="listitem" style={styles.row}>

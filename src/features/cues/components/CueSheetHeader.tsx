@@ -8,33 +8,28 @@ import { DisplayPreview } from "../../../components/DisplayView/DisplayPreview";
 import { CueReceiptLine } from "../../../components/ReceiptLine";
 import { StatusLine } from "../../../components/StatusLine";
 import { connectionAtom } from "../../../core/state/connection";
-import { pendingActionsAtom } from "../../../core/state/queue";
 import { pairedScreensAtom } from "../../../core/state/screens";
 import { drawnStateAtom } from "../../../core/state/show";
-import { useClockValue } from "../../../hooks/useClockValue";
+import { useIsShortWindow } from "../../../hooks/useIsShortWindow";
+import { useReceiptCue } from "../../../hooks/useReceipt";
 import { getDisplayContent, getStageCue } from "../../../models/displayContent";
-import { parseInstant } from "../../../models/instant";
 import type { Cue, Stage } from "../../../models/protocol";
 import { getStageMonitors, isScreenReachable } from "../../../models/receipts";
 
-/** How long the receipt of a Flash or a Clear stays, since neither remains in force. */
-const RECEIPT_DURATION_MS = 8000;
 /** The width of the receipt, the Close button and the paddings. */
 const RESERVED_WIDTH = 232;
 const MIN_PREVIEW_WIDTH = 120;
 const MAX_PREVIEW_WIDTH = 192;
-/** Below this height the header shrinks, to leave room for the keyboard. */
-const SHORT_WINDOW_HEIGHT = 480;
 
 interface Props {
   stage: Stage;
   /** The latest stage-wide cue of any kind. */
-  latestCue: Cue | undefined;
+  latestCue: Cue | null;
 }
 
 export function CueSheetHeader({ stage, latestCue }: Props) {
   const { t } = useTranslation("cues");
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const state = useAtomValue(drawnStateAtom);
   const isOnline = useAtomValue(connectionAtom) === "online";
   const monitors = getStageMonitors(useAtomValue(pairedScreensAtom), stage.id);
@@ -42,27 +37,18 @@ export function CueSheetHeader({ stage, latestCue }: Props) {
     isScreenReachable(monitor, isOnline),
   );
   const previewMonitor = reachableMonitors[0] ?? monitors[0];
-  const isShortWindow = height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const previewWidth = isShortWindow
     ? MIN_PREVIEW_WIDTH
     : Math.min(width - RESERVED_WIDTH, MAX_PREVIEW_WIDTH);
-  const isLatestPending = useAtomValue(pendingActionsAtom).some(
-    ({ payload }) => payload.actionId === latestCue?.id,
-  );
-  const isLatestRecent = useClockValue(
-    (nowMs) =>
-      (latestCue?.kind === "flash" || latestCue?.kind === "clear") &&
-      nowMs - parseInstant(latestCue.issuedAt) < RECEIPT_DURATION_MS,
-  );
-  const receiptCue =
-    isLatestPending || isLatestRecent ? latestCue : getStageCue(stage);
+  const receiptCue = useReceiptCue(latestCue, getStageCue(stage));
   const isEveryMonitorOnline =
     monitors.length > 0 && reachableMonitors.length === monitors.length;
 
   return (
     <View style={[styles.header, !isShortWindow && styles.tallHeader]}>
       {/* Dimmed unless it is a reachable monitor's own report. */}
-      <View style={reachableMonitors.length === 0 && styles.unconfirmed}>
+      <View style={!reachableMonitors[0]?.report && styles.unconfirmed}>
         <DisplayPreview
           content={
             previewMonitor?.report?.content ??

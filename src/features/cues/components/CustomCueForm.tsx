@@ -11,6 +11,7 @@ import { layoutStyles } from "../../../components/layoutStyles";
 import { TextField } from "../../../components/TextField";
 import { TwoTapButton } from "../../../components/TwoTapButton";
 import { getTextErrorMessage } from "../../../core/i18n/errorMessages";
+import { useToast } from "../../../hooks/useToast";
 import { MAX_SHORT_TEXT_LENGTH } from "../../../models/limits";
 import type { Stage } from "../../../models/protocol";
 import { normalizeText } from "../../../models/text";
@@ -27,6 +28,7 @@ interface Props {
 export function CustomCueForm({ stage, recentTexts }: Props) {
   const { t } = useTranslation("cues");
   const { sendCue, targetKey } = useSendCue(stage);
+  const showToast = useToast();
   const [drafts, setDrafts] = useAtom(draftsByStageIdAtom);
   const [isErrorVisible, setIsErrorVisible] = useState(false);
   const draft = drafts[stage.id] ?? "";
@@ -39,6 +41,15 @@ export function CustomCueForm({ stage, recentTexts }: Props) {
   function changeDraft(text: string) {
     setIsErrorVisible(false);
     setDrafts((current) => ({ ...current, [stage.id]: text }));
+  }
+
+  function fillDraft(text: string) {
+    changeDraft(text);
+    if (draft.trim() === "" || recentTexts.includes(draft)) return;
+    showToast({
+      message: t("custom.replaced"),
+      action: { label: t("custom.undo"), onPress: () => changeDraft(draft) },
+    });
   }
 
   async function sendDraft() {
@@ -92,7 +103,7 @@ export function CustomCueForm({ stage, recentTexts }: Props) {
             key={text}
             label={text}
             icon="history"
-            onPress={() => changeDraft(text)}
+            onPress={() => fillDraft(text)}
           />
         ))}
         {recentTexts.length === 0 && (

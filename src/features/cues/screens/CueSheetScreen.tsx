@@ -2,17 +2,18 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
+import { CueButtons } from "../../../components/CueButtons";
 import { Sheet } from "../../../components/Sheet";
 import { useStage } from "../../../hooks/useStage";
 import { getStageCue } from "../../../models/displayContent";
-import type { Stage } from "../../../models/protocol";
+import type { CueKind, Stage } from "../../../models/protocol";
 import type { RootScreenProps } from "../../../navigation/types";
-import { CueButtons } from "../components/CueButtons";
 import { CueHistoryList } from "../components/CueHistoryList";
 import { CueSheetHeader } from "../components/CueSheetHeader";
 import { CustomCueForm } from "../components/CustomCueForm";
 import { getRecentTexts } from "../cueHistory";
 import { useCueHistory } from "../hooks/useCueHistory";
+import { useSendCue } from "../hooks/useSendCue";
 
 export function CueSheetScreen({ route }: RootScreenProps<"CueSheet">) {
   const { t } = useTranslation("cues");
@@ -29,25 +30,39 @@ export function CueSheetScreen({ route }: RootScreenProps<"CueSheet">) {
 function CueSheet({ stage }: { stage: Stage }) {
   const { t } = useTranslation("cues");
   const history = useCueHistory(stage);
+  const { sendCue, targetKey } = useSendCue(stage);
+  const cueInForce = getStageCue(stage);
+  const buttonProps = {
+    cueInForce,
+    targetKey,
+    getEffect: (kind: CueKind) => t(`effect.${kind}`),
+    onSend: (kind: CueKind) => sendCue(kind),
+  };
   return (
     <Sheet
       title={t("title", { stageName: stage.name })}
       header={
         <CueSheetHeader
           stage={stage}
-          latestCue={history.cues.find(({ screenId }) => screenId === null)}
+          latestCue={
+            history.cues.find(({ screenId }) => screenId === null) ?? null
+          }
         />
       }
     >
       <View style={styles.controls}>
-        <CueButtons isLarge stage={stage} kinds={["wrap_up", "final_song"]} />
+        <CueButtons
+          {...buttonProps}
+          isLarge
+          kinds={["wrap_up", "final_song"]}
+        />
         <CustomCueForm
           stage={stage}
           recentTexts={getRecentTexts(history.cues)}
         />
-        <CueButtons stage={stage} kinds={["flash", "blackout", "clear"]} />
+        <CueButtons {...buttonProps} kinds={["flash", "blackout", "clear"]} />
       </View>
-      <CueHistoryList history={history} activeCueId={getStageCue(stage)?.id} />
+      <CueHistoryList history={history} activeCueId={cueInForce?.id} />
     </Sheet>
   );
 }

@@ -3,60 +3,61 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
-import { CUE_ICONS } from "../../../components/cueIcons";
-import { layoutStyles } from "../../../components/layoutStyles";
+import { AppText } from "../../../components/AppText";
+import { CueButtons } from "../../../components/CueButtons";
 import { CueReceiptLine } from "../../../components/ReceiptLine";
-import { TwoTapButton } from "../../../components/TwoTapButton";
 import { drawnStateAtom } from "../../../core/state/show";
+import { useReceiptCue } from "../../../hooks/useReceipt";
 import { useSendAction } from "../../../hooks/useSendAction";
 import { isLaterCue } from "../../../models/applyCue";
+import {
+  getScreenCue,
+  type ScreenIdentity,
+} from "../../../models/displayContent";
 import type { Cue, Stage } from "../../../models/protocol";
 
-const CUE_KINDS = ["flash", "blackout", "clear"] as const;
-
 interface Props {
-  screenId: string;
+  screen: ScreenIdentity;
   stage: Stage;
 }
 
-/** Flash, Blackout and Clear for one screen, with the receipt of the latest. */
-export function ScreenCueControls({ screenId, stage }: Props) {
-  const { t } = useTranslation(["pairedScreens", "cues"]);
+/** Flash, Blackout and Clear for one screen, with their receipt. */
+export function ScreenCueControls({ screen, stage }: Props) {
+  const { t } = useTranslation("pairedScreens");
   const sendAction = useSendAction();
-  const latestCue = [
-    ...stage.screenCues,
-    ...useAtomValue(drawnStateAtom).flashes,
-  ]
-    .filter(
-      (cue) => cue.screenId === screenId && isLaterCue(cue, stage.activeCue),
-    )
+  const screenId = screen.id;
+  const { flashes } = useAtomValue(drawnStateAtom);
+  const latestCue = [...stage.screenCues, ...flashes]
+    .filter((cue) => cue.screenId === screenId)
     .reduce<Cue | null>(
       (latest, cue) => (isLaterCue(cue, latest) ? cue : latest),
       null,
     );
+  const cueInForce = getScreenCue(stage, screen);
+  const receiptCue = useReceiptCue(
+    latestCue,
+    cueInForce?.screenId === screenId ? cueInForce : null,
+  );
   return (
     <View style={styles.controls}>
-      <View style={layoutStyles.row}>
-        {CUE_KINDS.map((kind) => (
-          <TwoTapButton
-            key={kind}
-            variant={kind === "clear" ? "outlined" : "neutral"}
-            icon={CUE_ICONS[kind]}
-            label={t(`cues:kind.${kind}`)}
-            effect={t(`cueEffect.${kind}`)}
-            targetKey={stage.id}
-            onConfirm={() =>
-              sendAction({
-                name: "cue.send",
-                payload: { stageId: stage.id, kind, screenId },
-              })
-            }
-            style={styles.button}
-          />
-        ))}
-      </View>
+      <CueButtons
+        kinds={["flash", "blackout", "clear"]}
+        cueInForce={cueInForce}
+        targetKey={stage.id}
+        getEffect={(kind) => t(`cueEffect.${kind}`)}
+        onSend={(kind) =>
+          sendAction({
+            name: "cue.send",
+            payload: { stageId: stage.id, kind, screenId },
+          })
+        }
+      />
       <View style={styles.receipt}>
-        {latestCue && <CueReceiptLine cue={latestCue} />}
+        {receiptCue ? (
+          <CueReceiptLine cue={receiptCue} numberOfLines={2} />
+        ) : (
+          <AppText tone="muted">{t("cueHint")}</AppText>
+        )}
       </View>
     </View>
   );
@@ -64,7 +65,6 @@ export function ScreenCueControls({ screenId, stage }: Props) {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm },
-  button: { flexBasis: "auto", flexGrow: 1, flexShrink: 1 },
   // Reserved, so that a receipt moves nothing below it.
-  receipt: { minHeight: 20 },
+  receipt: { minHeight: 40 },
 });
