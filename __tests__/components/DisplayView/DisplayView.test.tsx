@@ -116,14 +116,21 @@ describe("a monitor", () => {
     ).toEqual(["Alarm 3", "Alarm 2", "Alarm 1"]);
   });
 
-  it("pages to a fourth emergency", async () => {
+  it("keeps the newest of four emergencies while the others page", async () => {
     const emergencies = [1, 2, 3, 4].map((number) =>
       buildEmergency({ text: `Alarm ${number}` }),
     );
     await renderLiveMonitor({ emergencies });
-    const firstPageCount = screen.getAllByText(/Alarm/).length;
+    const readPage = () =>
+      screen.getAllByText(/Alarm/).map(({ props }) => props.children);
+    const firstPage = readPage();
     await advanceTime(8000);
-    expect(firstPageCount + screen.getAllByText(/Alarm/).length).toBe(4);
+    expect(new Set([firstPage, readPage()])).toEqual(
+      new Set([
+        ["Alarm 4", "Alarm 3", "Alarm 2"],
+        ["Alarm 4", "Alarm 1"],
+      ]),
+    );
   });
 
   it("ignores the system's text scale", async () => {

@@ -28,6 +28,32 @@ it("reports the cue that it has drawn", async () => {
   );
 });
 
+describe("in the background", () => {
+  async function raiseInBackground() {
+    const display = await renderDisplay();
+    await act(() => display.adapters.appActivity.setForeground(false));
+    await display.raiseEmergency("Stop playing.");
+    await advanceTime(1000);
+    return {
+      ...display,
+      getReport: () =>
+        display.server.getScreen(display.pairedScreen.id)?.report,
+    };
+  }
+
+  it("does not confirm an emergency", async () => {
+    const { getReport } = await raiseInBackground();
+    expect(getReport()?.content.emergencies).toEqual([]);
+  });
+
+  it("confirms the emergency on returning to the foreground", async () => {
+    const { adapters, getReport } = await raiseInBackground();
+    await act(() => adapters.appActivity.setForeground(true));
+    await advanceTime(1000);
+    expect(getReport()?.content.emergencies).toHaveLength(1);
+  });
+});
+
 it("says when it has no stage", async () => {
   await renderDisplay({ stageId: null, stageName: null, showId: null });
   expect(screen.getByText("Not assigned")).toBeOnTheScreen();
@@ -53,15 +79,26 @@ it("says when an operator unpairs it", async () => {
   expect(screen.getByText("This screen was unpaired")).toBeOnTheScreen();
 });
 
-it("gives a reason before it requests the local link's permissions", async () => {
-  const { adapters, user } = await renderDisplay({}, (context) => {
-    context.adapters.localLinkPermissions.status = {
-      wifi: "undetermined",
-      bluetooth: "undetermined",
-    };
+describe("the reason for the local link's permissions", () => {
+  const renderPrompt = () =>
+    renderDisplay({}, ({ adapters }) => {
+      adapters.localLinkPermissions.status = {
+        wifi: "undetermined",
+        bluetooth: "undetermined",
+      };
+    });
+
+  it("comes before the request", async () => {
+    const { adapters, user } = await renderPrompt();
+    await user.press(screen.getByRole("button", { name: "Allow access" }));
+    expect(adapters.localLinkPermissions.status.wifi).toBe("granted");
   });
-  await user.press(screen.getByRole("button", { name: "Allow access" }));
-  expect(adapters.localLinkPermissions.status.wifi).toBe("granted");
+
+  it("is hidden in a blackout", async () => {
+    const { sendCue } = await renderPrompt();
+    await sendCue("blackout");
+    expect(screen.queryByRole("button", { name: "Allow access" })).toBeNull();
+  });
 });
 
 describe("a flash", () => {

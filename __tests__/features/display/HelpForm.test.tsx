@@ -114,3 +114,19 @@ it("closes for a new emergency and keeps the draft", async () => {
   await openForm();
   expect(screen.getByLabelText("Reason")).toHaveDisplayValue("mic");
 });
+
+it("closes after a minute with no typing", async () => {
+  const { openForm } = await renderHelp();
+  await openForm();
+  await advanceTime(60_000);
+  expect(screen.queryByText("What do you need?")).toBeNull();
+});
+
+it("stays open while the artist types", async () => {
+  const { openForm, user } = await renderHelp();
+  await openForm();
+  await advanceTime(50_000);
+  await user.paste(screen.getByLabelText("Reason"), "snare");
+  await advanceTime(50_000);
+  expect(screen.getByText("What do you need?")).toBeOnTheScreen();
+});

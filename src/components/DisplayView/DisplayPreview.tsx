@@ -2,9 +2,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { radius } from "../../app/spacing";
+import { displayTheme } from "../../app/theme";
 import { useCueLabel } from "../../hooks/useCueLabel";
+import { isBlackedOut } from "../../models/displayContent";
 import type { DisplayContent } from "../../models/protocol";
 import { getStageActivity } from "../../models/stageActivity";
+import { CUE_ICONS } from "../cueIcons";
+import { Icon } from "../Icon";
 import { DisplayView } from "./DisplayView";
 
 /** Drawn at this size and scaled, because platforms round very small type. */
@@ -40,6 +44,13 @@ export function DisplayPreview({ content, width }: Props) {
       <View aria-hidden style={[styles.canvas, { transform: [{ scale }] }]}>
         <DisplayView content={content} {...CANVAS_SIZE} />
       </View>
+      {/* Without a mark, a blackout looks like a preview that failed to load. */}
+      {isBlackedOut(content) && (
+        <Icon
+          name={CUE_ICONS.blackout}
+          color={displayTheme.colors.onSurfaceVariant}
+        />
+      )}
     </View>
   );
 }

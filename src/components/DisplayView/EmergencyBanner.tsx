@@ -22,9 +22,12 @@ export function EmergencyBanner({ emergencies, layout, height }: Props) {
   const { t } = useTranslation("display");
   const { colors } = useAppTheme();
   const { unit, padding, body } = layout;
-  const page = usePage([...emergencies].reverse(), MAX_VISIBLE_EMERGENCY_COUNT);
+  // The newest stays while the older ones page, so it is visible as soon as it is reported.
+  const newestFirst = [...emergencies].reverse();
+  const page = usePage(newestFirst.slice(1), MAX_VISIBLE_EMERGENCY_COUNT - 1);
+  const rows = [...newestFirst.slice(0, 1), ...page.items];
   const headingHeight = unit * 10;
-  const rowHeight = (height - headingHeight - unit * 2) / page.items.length;
+  const rowHeight = (height - headingHeight - unit * 2) / rows.length;
   const headingText = { fontSize: unit * 6.5, color: colors.onEmergency };
   return (
     <View
@@ -49,7 +52,7 @@ export function EmergencyBanner({ emergencies, layout, height }: Props) {
           </DisplayText>
         )}
       </View>
-      {page.items.map(({ id, text }, index) => (
+      {rows.map(({ id, text }, index) => (
         <View
           key={id}
           style={[

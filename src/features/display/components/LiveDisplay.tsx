@@ -9,6 +9,7 @@ import {
 import { DisplayView } from "../../../components/DisplayView/DisplayView";
 import type { ScreenDetails } from "../../../core/state/session";
 import { useLayoutSize } from "../../../hooks/useLayoutSize";
+import { isBlackedOut } from "../../../models/displayContent";
 import type { DisplayContent } from "../../../models/protocol";
 import { HelpButton } from "./HelpButton";
 import { LeaveGesture } from "./LeaveGesture";
@@ -35,8 +36,6 @@ export function LiveDisplay({
 }: Props) {
   const { size, onLayout } = useLayoutSize();
   const [tapCount, setTapCount] = useState(0);
-  const isBlackedOut =
-    content.cue?.kind === "blackout" && content.emergencies.length === 0;
 
   useEffect(() => {
     if (tapCount === 0) return;
@@ -45,7 +44,7 @@ export function LiveDisplay({
   }, [tapCount]);
 
   function renderControls(layout: DisplayLayout) {
-    if (isBlackedOut && tapCount === 0) return null;
+    if (isBlackedOut(content) && tapCount === 0) return null;
     const fontSize = getFooterFontSize(layout);
     return (
       <>
@@ -62,7 +61,7 @@ export function LiveDisplay({
       <LeaveGesture
         screenName={screen.name}
         emergencyKey={emergencyKey}
-        onTap={() => setTapCount(isBlackedOut ? tapCount + 1 : 0)}
+        onTap={() => setTapCount(isBlackedOut(content) ? tapCount + 1 : 0)}
       >
         <DisplayView
           {...size}

@@ -11,11 +11,11 @@ import type { Cue } from "../../../models/protocol";
 
 export const FLASH_DURATION_MS = 2000;
 
-/** Plays each flash once. One that arrives under an emergency is discarded. */
+/** Plays each flash once. One that arrives while `isSuppressed` is discarded. */
 export function useFlash(
   flashes: Cue[],
   screen: ScreenIdentity,
-  hasEmergency: boolean,
+  isSuppressed: boolean,
 ) {
   const { clock } = useAppServices();
   const store = useStore();
@@ -26,8 +26,8 @@ export function useFlash(
     const flash = findPlayableFlash(flashes, screen, clock.getNowMs());
     if (!flash || flash.id === store.get(lastPlayedFlashIdAtom)) return;
     store.set(lastPlayedFlashIdAtom, flash.id);
-    if (!hasEmergency) setFlashId(flash.id);
-  }, [clock, flashes, hasEmergency, screen, store]);
+    if (!isSuppressed) setFlashId(flash.id);
+  }, [clock, flashes, isSuppressed, screen, store]);
 
   useEffect(() => {
     if (flashId === null) return;
@@ -38,5 +38,5 @@ export function useFlash(
     return () => clearTimeout(timeout);
   }, [flashId]);
 
-  return { flashId, isFlashing: flashId !== finishedFlashId && !hasEmergency };
+  return { flashId, isFlashing: flashId !== finishedFlashId && !isSuppressed };
 }

@@ -21,6 +21,9 @@ import { LiveDisplay } from "../components/LiveDisplay";
 import { LocalLinkPrompt } from "../components/LocalLinkPrompt";
 import { needsLocalLinkPermissionAtom } from "../displayAtoms";
 import { useFlash } from "../hooks/useFlash";
+import { useIsForeground } from "../hooks/useIsForeground";
+
+const HELP_IDLE_TIMEOUT_MS = 60_000;
 
 export function DisplayScreen() {
   const screen = useAtomValue(ownScreenAtom);
@@ -45,10 +48,11 @@ function DisplayMode({ screen }: { screen: ScreenDetails }) {
     [screen, state],
   );
   const emergencyKey = content.emergencies.map(({ id }) => id).join();
+  const isForeground = useIsForeground();
   const { flashId, isFlashing } = useFlash(
     state.flashes,
     screen,
-    content.emergencies.length > 0,
+    content.emergencies.length > 0 || !isForeground,
   );
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const [helpDraft, setHelpDraft] = useState("");
@@ -56,14 +60,29 @@ function DisplayMode({ screen }: { screen: ScreenDetails }) {
   const isPromptOpen =
     useAtomValue(needsLocalLinkPermissionAtom) &&
     !isPromptClosed &&
-    emergencyKey === "";
+    emergencyKey === "" &&
+    content.cue?.kind !== "blackout";
   const hasPanel = isHelpOpen || isPromptOpen;
   const isLandscape = width > height;
   const sharedEdge = isLandscape ? "right" : "bottom";
 
+  // A backgrounded app can stay connected, but must not confirm a message that nobody sees.
   useEffect(() => {
-    sync.reportScreen({ content: trimDisplayContent(content), flashId });
-  }, [content, flashId, sync]);
+    const visibleContent = isForeground
+      ? content
+      : { ...content, cue: null, emergencies: [] };
+    sync.reportScreen({ content: trimDisplayContent(visibleContent), flashId });
+  }, [content, flashId, isForeground, sync]);
+
+  // An abandoned form must not shrink the countdown for the rest of the set.
+  useEffect(() => {
+    if (!isHelpOpen) return;
+    const timeout = setTimeout(
+      () => setIsHelpOpen(false),
+      HELP_IDLE_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [helpDraft, isHelpOpen]);
 
   // A new emergency takes the whole screen back.
   useEffect(() => {
