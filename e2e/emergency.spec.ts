@@ -114,3 +114,23 @@ test("an operator with another show open is notified and sees the banner", async
     await page.evaluate(() => window.setcallAdapters.notifications.shown),
   ).toMatchObject([{ kind: "emergency" }]);
 });
+
+test("a phone in landscape shows the message field and the receipt without scrolling", async ({
+  api,
+  openOperator,
+  openScreen,
+}) => {
+  const { showId, stageId } = await api.createShow();
+  await openScreen({ stageId });
+  const { page } = await openOperator({
+    showId,
+    url: "setcall://emergency",
+    viewport: { width: 844, height: 390 },
+  });
+
+  await getButton(page, "Medical").click();
+  await tapTwice(page, "Send to all stages");
+
+  await expect(page.getByText("On 1 of 1 screen")).toBeInViewport({ ratio: 1 });
+  await expect(getField(page, "Message")).toBeInViewport({ ratio: 1 });
+});

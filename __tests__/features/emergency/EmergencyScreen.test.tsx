@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import {
   buildScreen,
@@ -13,6 +13,7 @@ import {
   pressButton,
   pressTwice,
 } from "../../support/controlSteps";
+import { buildReportingScreen } from "../../support/displayBuilders";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
 const mainStage = buildStage();
@@ -69,4 +70,86 @@ test("the receipt names a screen that is not showing it", async () => {
   await pressTwice(user, "Send to all stages");
   await advanceTime(4000);
   expect(screen.getByText(/On 0 of 1 screen.*Tent wedge/)).toBeOnTheScreen();
+});
+
+test("the receipt names every missing screen on request", async () => {
+  const { user, server } = await renderEmergencyTab();
+  for (const name of ["A", "B", "C", "D", "E"])
+    server.putScreen(buildScreen({ stageId: tent.id, name }));
+  await pressButton(user, "Evacuate");
+  await pressTwice(user, "Send to all stages");
+  await advanceTime(4000);
+  await pressButton(user, "Name all 5");
+  expect(screen.getByText(/Not on A, B, C, D, E/)).toBeOnTheScreen();
+});
+
+test("the armed Send quotes the message", async () => {
+  const { user } = await renderEmergencyTab();
+  await fillField(user, "Message", "Use gate four.");
+  await pressButton(user, "Send to all stages");
+  expect(
+    screen.getByRole("button", { name: /^Tap again.*Use gate four/ }),
+  ).toBeOnTheScreen();
+});
+
+test("a starting text keeps what was typed", async () => {
+  const { user } = await renderEmergencyTab();
+  await fillField(user, "Message", "Use gate four.");
+  await pressButton(user, "Medical");
+  expect(getField("Message")).toHaveDisplayValue(
+    "Medical incident in the crowd. Stop playing. Use gate four.",
+  );
+});
+
+test("a starting text replaces the previous one", async () => {
+  const { user } = await renderEmergencyTab();
+  await pressButton(user, "Evacuate");
+  await pressButton(user, "Medical");
+  expect(getField("Message")).toHaveDisplayValue(
+    "Medical incident in the crowd. Stop playing.",
+  );
+});
+
+test("the newest active emergency is listed first", async () => {
+  const { user } = await renderEmergencyTab();
+  for (const text of ["Alarm 1", "Alarm 2"]) {
+    await fillField(user, "Message", text);
+    await pressTwice(user, "Send to all stages");
+  }
+  expect(
+    screen.getAllByText(/^Alarm/).map(({ props }) => props.children),
+  ).toEqual(["Alarm 2", "Alarm 1"]);
+});
+
+describe("a clear", () => {
+  async function renderShownEmergency() {
+    const app = await renderEmergencyTab();
+    await pressButton(app.user, "Evacuate");
+    await pressTwice(app.user, "Send to all stages");
+    const wedge = buildReportingScreen(
+      tent,
+      { emergencies: app.getEmergencies() },
+      { name: "Tent wedge" },
+    );
+    app.server.putScreen(wedge);
+    await advanceTime();
+    return { ...app, wedge };
+  }
+
+  test("that is only queued names the screens that still show the emergency", async () => {
+    const { user, uplink } = await renderShownEmergency();
+    await act(() => uplink.cut());
+    await pressTwice(user, "Clear emergency");
+    await advanceTime(3000);
+    expect(screen.getByText(/hasn’t reached Tent wedge/)).toBeOnTheScreen();
+  });
+
+  test("that every screen confirms leaves no warning", async () => {
+    const { user, server, wedge } = await renderShownEmergency();
+    await pressTwice(user, "Clear emergency");
+    server.putScreen(buildReportingScreen(tent, {}, { id: wedge.id }));
+    await advanceTime();
+    await advanceTime(3000);
+    expect(screen.queryByText(/may still be showing/)).toBeNull();
+  });
 });

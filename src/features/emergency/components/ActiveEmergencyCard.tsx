@@ -37,7 +37,7 @@ export function ActiveEmergencyCard({ emergency, isInOpenShow, index }: Props) {
     >
       <View style={layoutStyles.row}>
         <Icon name="alert-octagon" size={16} color={colors.onEmergency} />
-        <SectionLabel style={[layoutStyles.fill, textStyle]}>
+        <SectionLabel numberOfLines={3} style={[layoutStyles.fill, textStyle]}>
           {[t("active"), !isInOpenShow && showName, stageName ?? t("allStages")]
             .filter(Boolean)
             .join(" · ")}
@@ -61,7 +61,7 @@ export function ActiveEmergencyCard({ emergency, isInOpenShow, index }: Props) {
           })
         }
       />
-      <EmergencyReceiptLine emergency={emergency} color={colors.onEmergency} />
+      <EmergencyReceiptLine emergency={emergency} />
     </Card>
   );
 }

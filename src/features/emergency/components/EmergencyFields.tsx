@@ -1,35 +1,39 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { spacing } from "../../../app/spacing";
-import { Chip } from "../../../components/Chip";
 import { ChoiceChips } from "../../../components/ChoiceChips";
 import { FieldError } from "../../../components/FieldError";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { TextField } from "../../../components/TextField";
+import { useIsShortWindow } from "../../../hooks/useIsShortWindow";
 import { MAX_EMERGENCY_TEXT_LENGTH } from "../../../models/limits";
 import type { Stage } from "../../../models/protocol";
 import type { EmergencyForm } from "../hooks/useEmergencyForm";
+import { StarterChips } from "./StarterChips";
 
-const STARTER_NAMES = ["stop", "weather", "medical", "evacuate"] as const;
 /** With more stages than this, wrapped chips would push the message off the screen. */
 const MAX_WRAPPED_STAGE_COUNT = 6;
 
 interface Props {
   form: EmergencyForm;
   stages: Stage[];
+  onLayout: ViewProps["onLayout"];
 }
 
-export function EmergencyFields({ form, stages }: Props) {
+export function EmergencyFields({ form, stages, onLayout }: Props) {
   const { t } = useTranslation("emergency");
+  const isShortWindow = useIsShortWindow();
   const targets = [{ id: null, name: t("allStages") }, ...stages];
   return (
-    <>
+    <View onLayout={onLayout} style={styles.fields}>
       <View>
         <SectionLabel>{t("form.sendTo")}</SectionLabel>
         <ChoiceChips
           label={t("form.sendTo")}
-          isScrollable={stages.length > MAX_WRAPPED_STAGE_COUNT}
+          isScrollable={
+            isShortWindow || stages.length > MAX_WRAPPED_STAGE_COUNT
+          }
           options={targets.map(({ id, name }) => ({
             value: id,
             label: name,
@@ -44,6 +48,8 @@ export function EmergencyFields({ form, stages }: Props) {
         <TextField
           multiline
           hasCounter
+          disableFullscreenUI
+          isLabelHidden={isShortWindow}
           label={t("form.message")}
           placeholder={t("form.placeholder")}
           maxLength={MAX_EMERGENCY_TEXT_LENGTH}
@@ -51,21 +57,13 @@ export function EmergencyFields({ form, stages }: Props) {
           onChangeText={form.setText}
           error={form.textError}
         />
-        <View style={styles.starters}>
-          {STARTER_NAMES.map((name) => (
-            <Chip
-              key={name}
-              label={t(`starter.${name}.label`)}
-              onPress={() => form.setText(t(`starter.${name}.text`))}
-            />
-          ))}
-        </View>
+        <StarterChips text={form.text} onChangeText={form.setText} />
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
   message: { gap: spacing.xs },
-  starters: { columnGap: spacing.sm, flexDirection: "row", flexWrap: "wrap" },
 });

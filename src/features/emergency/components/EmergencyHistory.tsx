@@ -72,7 +72,7 @@ export function EmergencyHistory({ showId }: Props) {
         />
       ))}
       {isPending && <AppText tone="muted">{t("common:loading")}</AppText>}
-      {data && emergencies.length === 0 && (
+      {data && !isError && emergencies.length === 0 && (
         <AppText tone="muted">{t("history.empty")}</AppText>
       )}
       {isError && <AppText tone="muted">{t("history.error")}</AppText>}

@@ -20,11 +20,13 @@ export function SendEmergencyButton({ form, onInvalid }: Props) {
     label,
     icon: "alert-octagon",
     variant: "emergency",
+    numberOfLines: 2,
   } as const;
   return form.isValid ? (
     <TwoTapButton
       {...appearance}
-      effect={label}
+      // The field may be scrolled out of view, so the effect quotes it.
+      effect={t("sendEffect", { label, text: form.text.trim() })}
       targetKey={`${form.stageId}:${form.text}`}
       onConfirm={form.send}
     />

@@ -1,10 +1,8 @@
 import { useAtomValue } from "jotai";
-import { type ComponentRef, useRef } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { spacing } from "../../../app/spacing";
-import { layoutStyles } from "../../../components/layoutStyles";
 import { NoShowState } from "../../../components/NoShowState";
 import { PastShowScreensBanner } from "../../../components/PastShowScreensBanner";
 import { TabScreen } from "../../../components/TabScreen";
@@ -13,28 +11,56 @@ import {
   showAtom,
   stagesAtom,
 } from "../../../core/state/show";
-import { ActiveEmergencyCard } from "../components/ActiveEmergencyCard";
+import { useIsShortWindow } from "../../../hooks/useIsShortWindow";
+import { ActiveEmergencies } from "../components/ActiveEmergencies";
 import { EmergencyFields } from "../components/EmergencyFields";
 import { EmergencyHistory } from "../components/EmergencyHistory";
+import {
+  EmergencyPane,
+  type PaneScrollView,
+} from "../components/EmergencyPane";
 import { SendEmergencyButton } from "../components/SendEmergencyButton";
 import { useEmergencyForm } from "../hooks/useEmergencyForm";
+import { useUnclearedScreenNames } from "../hooks/useUnclearedScreenNames";
+
+const MIN_TWO_PANE_WIDTH = 560;
 
 export function EmergencyScreen() {
   const { t } = useTranslation("emergency");
+  const { width, height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const show = useAtomValue(showAtom);
   const stages = useAtomValue(stagesAtom);
   const emergencies = useAtomValue(emergenciesAtom);
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const unclearedScreenNames = useUnclearedScreenNames();
+  const hasTwoPanes =
+    show !== null && width > height && width >= MIN_TWO_PANE_WIDTH;
+  const formPaneRef = useRef<PaneScrollView>(null);
+  const listPaneRef = useRef<PaneScrollView>(null);
   const fieldsOffsetRef = useRef(0);
   const form = useEmergencyForm(show?.id, stages, () =>
-    scrollRef.current?.scrollTo({ y: 0 }),
+    (hasTwoPanes ? listPaneRef : formPaneRef).current?.scrollTo({ y: 0 }),
   );
 
   function showErrors() {
     form.showErrors();
-    scrollRef.current?.scrollTo({ y: fieldsOffsetRef.current });
+    formPaneRef.current?.scrollTo({ y: fieldsOffsetRef.current });
   }
 
+  const activeList = (
+    <ActiveEmergencies
+      emergencies={emergencies}
+      unclearedScreenNames={unclearedScreenNames}
+    />
+  );
+  const history = show && <EmergencyHistory showId={show.id} />;
+  const sendButton = show && (
+    <SendEmergencyButton form={form} onInvalid={showErrors} />
+  );
+  // Below the form in a short window, the button would hide the message field.
+  const isSendInListPane = hasTwoPanes && isShortWindow;
+  // There it would hide a receipt, so it waits until there is something to send.
+  const isSendHidden = emergencies.length > 0 && form.text === "";
   return (
     <TabScreen
       title={t("title")}
@@ -42,44 +68,37 @@ export function EmergencyScreen() {
       hasEmergencyBanner={false}
     >
       <PastShowScreensBanner />
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layoutStyles.column, styles.content]}
-      >
-        {emergencies.map((emergency, index) => (
-          <ActiveEmergencyCard
-            key={emergency.id}
-            emergency={emergency}
-            index={index}
-            isInOpenShow={emergency.showId === show?.id}
-          />
-        ))}
-        {show ? (
-          <View
-            style={styles.form}
-            onLayout={({ nativeEvent }) =>
-              (fieldsOffsetRef.current = nativeEvent.layout.y)
-            }
+      <View style={styles.panes}>
+        <EmergencyPane
+          scrollRef={formPaneRef}
+          footer={!isSendInListPane && sendButton}
+        >
+          {!hasTwoPanes && activeList}
+          {show ? (
+            <EmergencyFields
+              form={form}
+              stages={stages}
+              onLayout={({ nativeEvent }) =>
+                (fieldsOffsetRef.current = nativeEvent.layout.y)
+              }
+            />
+          ) : (
+            <NoShowState message={t("noShow")} />
+          )}
+          {!hasTwoPanes && history}
+        </EmergencyPane>
+        {hasTwoPanes && (
+          <EmergencyPane
+            scrollRef={listPaneRef}
+            footer={isSendInListPane && !isSendHidden && sendButton}
           >
-            <EmergencyFields form={form} stages={stages} />
-            <EmergencyHistory showId={show.id} />
-          </View>
-        ) : (
-          <NoShowState message={t("noShow")} />
+            {activeList}
+            {history}
+          </EmergencyPane>
         )}
-      </ScrollView>
-      {show && (
-        <View style={[layoutStyles.column, styles.footer]}>
-          <SendEmergencyButton form={form} onInvalid={showErrors} />
-        </View>
-      )}
+      </View>
     </TabScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.base },
-  form: { gap: spacing.base, paddingTop: spacing.sm },
-  footer: { paddingBottom: spacing.md, paddingTop: spacing.sm },
-});
+const styles = StyleSheet.create({ panes: { flex: 1, flexDirection: "row" } });
