@@ -21,6 +21,10 @@ const memberAlertsAtom = atom((get) => {
   };
 });
 
+function getToastMessage({ title, body }: NotificationContent): string {
+  return `${title}\n${body}`;
+}
+
 /** Announces each help request and emergency once, whichever show is open, and withdraws it when it is handled. */
 export function startTeamAlerts({
   adapters,
@@ -31,12 +35,12 @@ export function startTeamAlerts({
   const announcedIds = new Set<string>();
   let previous = store.get(memberAlertsAtom);
 
-  function showToast({ title, body, url }: NotificationContent): void {
+  function showToast(alert: NotificationContent): void {
     store.set(toastAtom, {
-      message: `${title}\n${body}`,
+      message: getToastMessage(alert),
       action: {
         label: i18n.t("actions.open"),
-        onPress: () => store.set(urlRequestAtom, { url }),
+        onPress: () => store.set(urlRequestAtom, { url: alert.url }),
       },
     });
   }
@@ -52,6 +56,15 @@ export function startTeamAlerts({
       );
   }
 
+  function withdraw(alert: NotificationContent): void {
+    if (store.get(toastAtom)?.message === getToastMessage(alert))
+      store.set(toastAtom, null);
+    runInBackground(
+      "Withdrawing a notification",
+      notifications.cancel(alert.id),
+    );
+  }
+
   pushService?.subscribe(showToast);
   store.sub(memberAlertsAtom, () => {
     const { memberId, alerts } = store.get(memberAlertsAtom);
@@ -61,9 +74,7 @@ export function startTeamAlerts({
     );
     previous = { memberId, alerts };
 
-    endedAlerts.forEach(({ id }) =>
-      runInBackground("Withdrawing a notification", notifications.cancel(id)),
-    );
+    endedAlerts.forEach(withdraw);
     if (isNewSession) announcedIds.clear();
     if (memberId === null) return;
     if (isNewSession && pushService)

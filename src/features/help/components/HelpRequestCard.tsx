@@ -1,78 +1,83 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../../../app/spacing";
+import { sizes, spacing } from "../../../app/spacing";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
+import type { IconName } from "../../../components/Icon";
 import { layoutStyles } from "../../../components/layoutStyles";
-import { SectionLabel } from "../../../components/SectionLabel";
 import { StateChip } from "../../../components/StateChip";
+import type { Tone } from "../../../components/tone";
 import { useElapsedText } from "../../../hooks/useElapsedText";
 import { useSendAction } from "../../../hooks/useSendAction";
 import type { HelpRequest, HelpRequestState } from "../../../models/protocol";
+
+const STATE_STYLES = {
+  open: ["hand-back-right", "overrun"],
+  acknowledged: ["run-fast", "warning"],
+  resolved: ["check", "running"],
+} as const satisfies Record<HelpRequestState, [IconName, Tone]>;
 
 interface Props {
   request: HelpRequest;
 }
 
+/** Its height is the same in every state, so that answering one request moves no other's buttons. */
 export function HelpRequestCard({ request }: Props) {
   const { t } = useTranslation("help");
   const sendAction = useSendAction();
-  const elapsedText = useElapsedText(request.createdAt);
-  const isOpen = request.state === "open";
-  const details = [
-    request.artist,
-    t("ago", { elapsed: elapsedText }),
-    !isOpen && t("isOnIt", { name: request.handledByName }),
-  ];
-  const updateRequest = (state: HelpRequestState) =>
+  const elapsed = useElapsedText(request.createdAt);
+  const { id, state, reason, stageName, screenName, artist } = request;
+  const [icon, tone] = STATE_STYLES[state];
+  const updateRequest = (nextState: HelpRequestState) =>
     sendAction({
       name: "help.update",
-      payload: { helpRequestId: request.id, state },
+      payload: { helpRequestId: id, state: nextState },
     });
   return (
-    <Card role="region" aria-label={request.reason} style={styles.card}>
+    <Card role="region" aria-label={reason} style={styles.card}>
       <View style={layoutStyles.row}>
-        <SectionLabel
-          numberOfLines={2}
-          style={layoutStyles.fill}
-        >{`${request.stageName} · ${request.screenName}`}</SectionLabel>
-        {isOpen ? (
-          <StateChip
-            icon="hand-back-right"
-            tone="overrun"
-            label={t("state.open")}
-          />
-        ) : (
-          <StateChip
-            icon="run-fast"
-            tone="warning"
-            label={t("state.acknowledged")}
-          />
-        )}
+        <StateChip icon={icon} tone={tone} label={t(`state.${state}`)} />
+        <AppText tone="muted" numberOfLines={1} style={styles.elapsed}>
+          {t("ago", { elapsed })}
+        </AppText>
       </View>
       <View>
-        <AppText variant="titleLarge">{request.reason}</AppText>
-        <AppText tone="muted">{details.filter(Boolean).join(" · ")}</AppText>
+        <AppText variant="titleLarge">{reason}</AppText>
+        <AppText variant="bodyLarge">{`${stageName} · ${screenName}`}</AppText>
+        {artist ? <AppText tone="muted">{artist}</AppText> : null}
       </View>
-      {/* Acknowledge stays once pressed, so that a double tap cannot land on Resolve. */}
+      {/* Resolve keeps its half of the row, so that a double tap on Acknowledge cannot land on it. */}
       <View style={layoutStyles.row}>
-        <Button
-          variant="primary"
-          label={t("acknowledge")}
-          isDisabled={!isOpen}
-          onPress={() => updateRequest("acknowledged")}
-          style={layoutStyles.fill}
-        />
-        <Button
-          label={t("resolve")}
-          onPress={() => updateRequest("resolved")}
-          style={layoutStyles.fill}
-        />
+        <View style={styles.action}>
+          {state === "open" ? (
+            <Button
+              variant="primary"
+              label={t("acknowledge")}
+              onPress={() => updateRequest("acknowledged")}
+            />
+          ) : (
+            <AppText variant="titleSmall" tone={tone} numberOfLines={2}>
+              {t(`handler.${state}`, { name: request.handledByName })}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.action}>
+          {state !== "resolved" && (
+            <Button
+              label={t("resolve")}
+              onPress={() => updateRequest("resolved")}
+            />
+          )}
+        </View>
       </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  elapsed: { flex: 1, textAlign: "right" },
+  action: { flex: 1, justifyContent: "center", minHeight: sizes.control },
+});

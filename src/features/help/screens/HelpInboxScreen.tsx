@@ -4,64 +4,54 @@ import { View } from "react-native";
 
 import { EmptyState } from "../../../components/EmptyState";
 import { HistoryRow } from "../../../components/HistoryRow";
+import { LoadingState } from "../../../components/LoadingState";
 import { Screen } from "../../../components/Screen";
 import { SectionLabel } from "../../../components/SectionLabel";
-import { helpRequestsAtom } from "../../../core/state/show";
+import { connectionAtom } from "../../../core/state/connection";
 import { useTimeFormatter } from "../../../hooks/useTimeFormatter";
-import { parseInstant } from "../../../models/instant";
 import { HelpRequestCard } from "../components/HelpRequestCard";
+import { useInboxSections } from "../hooks/useInboxSections";
 
 export function HelpInboxScreen() {
   const { t } = useTranslation("help");
   const formatTime = useTimeFormatter();
-  // Oldest first: whoever has waited longest is on top, and a new request moves no button.
-  const requests = [...useAtomValue(helpRequestsAtom)].sort(
-    (left, right) =>
-      parseInstant(left.createdAt) - parseInstant(right.createdAt),
-  );
-  const unresolvedRequests = requests.filter(
-    ({ state }) => state !== "resolved",
-  );
-  const resolvedRequests = requests
-    .filter(({ state }) => state === "resolved")
-    .reverse();
+  const { cardRequests, historyRequests } = useInboxSections();
   return (
     <Screen title={t("title")} hasConnectionBanner>
-      {unresolvedRequests.length === 0 && (
-        <EmptyState
-          icon="hand-back-right-outline"
-          title={t("empty.title")}
-          message={t("empty.message")}
-        />
-      )}
-      {unresolvedRequests.map((request) => (
+      {cardRequests.length === 0 && <EmptyInbox />}
+      {cardRequests.map((request) => (
         <HelpRequestCard key={request.id} request={request} />
       ))}
-      {resolvedRequests.length > 0 && (
-        <View role="list" aria-label={t("resolved")}>
-          <SectionLabel>{t("resolved")}</SectionLabel>
-          {resolvedRequests.map(
-            ({
-              id,
-              reason,
-              stageName,
-              handledByName,
-              handledAt,
-              createdAt,
-            }) => (
-              <HistoryRow
-                key={id}
-                title={reason}
-                description={[
-                  stageName,
-                  t("resolvedBy", { name: handledByName }),
-                  formatTime(handledAt ?? createdAt),
-                ].join(" · ")}
-              />
-            ),
-          )}
+      {historyRequests.length > 0 && (
+        <View role="list" aria-label={t("state.resolved")}>
+          <SectionLabel>{t("state.resolved")}</SectionLabel>
+          {historyRequests.map((request) => (
+            <HistoryRow
+              key={request.id}
+              title={request.reason}
+              description={[
+                request.stageName,
+                t("handler.resolved", { name: request.handledByName }),
+                formatTime(request.handledAt ?? request.createdAt),
+              ].join(" · ")}
+            />
+          ))}
         </View>
       )}
     </Screen>
+  );
+}
+
+/** Only a connected device knows that there is no request. */
+function EmptyInbox() {
+  const { t } = useTranslation("help");
+  const connection = useAtomValue(connectionAtom);
+  if (connection === "connecting") return <LoadingState />;
+  return (
+    <EmptyState
+      icon="hand-back-right-outline"
+      title={t(`empty.${connection}.title`)}
+      message={t(`empty.${connection}.message`)}
+    />
   );
 }
