@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import {
   getDisplayContent,
@@ -12,6 +12,7 @@ import {
   buildStage,
   buildState,
   getInstant,
+  SHOW_ID,
 } from "../../support/builders";
 import {
   fillField,
@@ -20,6 +21,7 @@ import {
   pressButton,
   pressTwice,
 } from "../../support/controlSteps";
+import { buildReportingScreen } from "../../support/displayBuilders";
 import { advanceTime, renderApp } from "../../support/renderApp";
 
 const set = buildSet();
@@ -77,7 +79,7 @@ test("a rename that cannot be saved says so and keeps the text", async () => {
   const { user, uplink } = await renderScreensTab();
   await pressButton(user, /Drum riser/);
   await fillField(user, "Name", "Keys");
-  uplink.cut();
+  await act(() => uplink.cut());
   await pressTwice(user, "Save");
   expect(screen.getByText(/Can’t reach the server/)).toBeOnTheScreen();
   expect(getField("Name")).toHaveDisplayValue("Keys");
@@ -96,5 +98,68 @@ test("a pair code gives way to a new one after 10 minutes", async () => {
   await advanceTime(601_000);
   expect(
     screen.getByRole("button", { name: "Get a new code" }),
+  ).toBeOnTheScreen();
+});
+
+test("a report re-renders no other screen's card", async () => {
+  const { server } = await renderScreensTab();
+  const otherScreen = buildReportingScreen(stage, {}, { name: "Keys" });
+  server.putScreen(otherScreen);
+  await advanceTime();
+  // Every render builds a new style array.
+  const getNameStyle = () => screen.getByText("Drum riser").props.style;
+  const previousStyle = getNameStyle();
+  server.putScreen({ ...otherScreen, link: "offline" });
+  await advanceTime();
+  expect(screen.getByText("1 of 2 online")).toBeOnTheScreen();
+  expect(getNameStyle()).toBe(previousStyle);
+});
+
+test("numbered screens are listed in numeric order", async () => {
+  const { server } = await renderScreensTab();
+  for (const name of ["Monitor 10", "Monitor 2"])
+    server.putScreen(buildScreen({ stageId: stage.id, name }));
+  await advanceTime();
+  expect(
+    screen.getAllByText(/^Monitor \d/).map(({ props }) => props.children),
+  ).toEqual(["Monitor 2", "Monitor 10"]);
+});
+
+test("the default name of a new screen is one that no screen has", async () => {
+  const { user, server } = await renderScreensTab();
+  server.putScreen({ ...monitor, name: "Monitor 2" });
+  await pressButton(user, "Pair screen");
+  expect(getField("Name")).toHaveDisplayValue("Monitor 1");
+});
+
+test("a board's blackout keeps its receipt after a later cue to the monitors", async () => {
+  const { user, server } = await renderScreensTab();
+  server.putScreen({ ...monitor, role: "board" });
+  await pressButton(user, /Drum riser/);
+  await pressTwice(user, "Blackout");
+  const cue = server.getState(SHOW_ID).stages[0]!.screenCues[0]!;
+  server.putScreen(
+    buildReportingScreen(stage, { cue }, { id: monitor.id, role: "board" }),
+  );
+  await advanceTime(1000);
+  server.sendAction({
+    name: "cue.send",
+    payload: { stageId: stage.id, kind: "wrap_up" },
+  });
+  await advanceTime();
+  expect(screen.getByText("On 1 of 1 screen")).toBeOnTheScreen();
+});
+
+test("a screen with no stage says why it cannot be blacked out", async () => {
+  const { user, server } = await renderScreensTab();
+  server.putScreen({
+    ...monitor,
+    stageId: null,
+    stageName: null,
+    showId: null,
+  });
+  await pressButton(user, /Drum riser/);
+  expect(
+    screen.getByText(/give it a stage of the open show/),
   ).toBeOnTheScreen();
 });

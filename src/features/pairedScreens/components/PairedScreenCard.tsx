@@ -1,39 +1,48 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { radius, spacing } from "../../../app/spacing";
 import { useAppTheme } from "../../../app/theme";
 import { AppText } from "../../../components/AppText";
-import { StateChip } from "../../../components/StateChip";
 import { Touchable } from "../../../components/Touchable";
-import type { PairedScreen } from "../../../models/protocol";
-import { useIsOutOfSync } from "../hooks/useIsOutOfSync";
-import { LinkChip } from "./LinkChip";
+import { usePairedScreen } from "../hooks/usePairedScreen";
 import { ReportedPreview } from "./ReportedPreview";
+import { ScreenStatusChips } from "./ScreenStatusChips";
 
-const PREVIEW_WIDTH_RATIO = 0.44;
+const ROW_PREVIEW_WIDTH_RATIO = 0.44;
 
 interface Props {
-  screen: PairedScreen;
+  screenId: string;
   /** Set when the screen follows another show than the open one. */
   otherShowName?: string;
   width: number;
+  /** Draws a full-width preview above the text, instead of a small one beside it. */
+  isStacked: boolean;
 }
 
-export function PairedScreenCard({ screen, otherShowName, width }: Props) {
+function ScreenCard({ screenId, otherShowName, width, isStacked }: Props) {
   const { t } = useTranslation("pairedScreens");
   const { colors } = useAppTheme();
   const navigation = useNavigation();
-  const isOutOfSync = useIsOutOfSync(screen);
+  const screen = usePairedScreen(screenId);
+  if (!screen) return null;
   return (
     <Touchable
-      onPress={() =>
-        navigation.navigate("ScreenDetails", { screenId: screen.id })
-      }
-      style={[styles.card, { backgroundColor: colors.surface, width }]}
+      onPress={() => navigation.navigate("ScreenDetails", { screenId })}
+      style={[
+        styles.card,
+        !isStacked && styles.row,
+        { backgroundColor: colors.surface, width },
+      ]}
     >
-      <ReportedPreview screen={screen} width={width * PREVIEW_WIDTH_RATIO} />
+      <ReportedPreview
+        screen={screen}
+        width={
+          isStacked ? width - 2 * spacing.md : width * ROW_PREVIEW_WIDTH_RATIO
+        }
+      />
       <View style={styles.details}>
         <AppText variant="titleMedium" numberOfLines={2}>
           {screen.name}
@@ -47,30 +56,21 @@ export function PairedScreenCard({ screen, otherShowName, width }: Props) {
             {otherShowName}
           </AppText>
         )}
-        <View style={styles.chips}>
-          <LinkChip screen={screen} />
-          {isOutOfSync && (
-            <StateChip
-              icon="sync-alert"
-              tone="warning"
-              label={t("outOfSync.chip")}
-            />
-          )}
-        </View>
+        <ScreenStatusChips screen={screen} />
       </View>
     </Touchable>
   );
 }
 
+export const PairedScreenCard = memo(ScreenCard);
+
 const styles = StyleSheet.create({
   card: {
-    alignItems: "center",
     borderRadius: radius.card,
-    flexDirection: "row",
     gap: spacing.md,
     marginBottom: spacing.md,
     padding: spacing.md,
   },
-  details: { flex: 1 },
-  chips: { gap: spacing.xs, marginTop: spacing.sm },
+  row: { alignItems: "center", flexDirection: "row" },
+  details: { flexShrink: 1 },
 });

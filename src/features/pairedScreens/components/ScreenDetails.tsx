@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
+import { AppText } from "../../../components/AppText";
 import { FieldError } from "../../../components/FieldError";
 import { Screen } from "../../../components/Screen";
 import { TwoTapButton } from "../../../components/TwoTapButton";
@@ -18,11 +19,11 @@ import { useToast } from "../../../hooks/useToast";
 import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard";
 import { MAX_SHORT_TEXT_LENGTH } from "../../../models/limits";
 import type { PairedScreen } from "../../../models/protocol";
-import { LinkChip } from "./LinkChip";
 import { ReportedPreview } from "./ReportedPreview";
 import { ResyncNotice } from "./ResyncNotice";
 import { ScreenCueControls } from "./ScreenCueControls";
 import { ScreenFields, type ScreenValues } from "./ScreenFields";
+import { ScreenStatusChips } from "./ScreenStatusChips";
 
 const MAX_PREVIEW_WIDTH = 400;
 const MAX_PREVIEW_HEIGHT_RATIO = 0.3;
@@ -111,10 +112,14 @@ export function ScreenDetails({ screen }: Props) {
             (height * MAX_PREVIEW_HEIGHT_RATIO * 16) / 9,
           )}
         />
-        <LinkChip screen={screen} />
+        <ScreenStatusChips screen={screen} />
       </View>
+      {stage ? (
+        <ScreenCueControls screen={screen} stage={stage} />
+      ) : (
+        <AppText tone="muted">{t("noCueControls")}</AppText>
+      )}
       <ResyncNotice screen={screen} />
-      {stage && <ScreenCueControls screenId={screen.id} stage={stage} />}
       <ScreenFields
         values={values}
         onChange={(change) => setChanges({ ...changes, ...change })}
@@ -135,5 +140,5 @@ export function ScreenDetails({ screen }: Props) {
 }
 
 const styles = StyleSheet.create({
-  status: { alignItems: "center", gap: spacing.sm },
+  status: { alignItems: "center" },
 });

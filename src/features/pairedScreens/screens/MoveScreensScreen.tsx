@@ -71,7 +71,9 @@ export function MoveScreensScreen({
             style={styles.source}
           >
             <View>
-              <AppText variant="titleMedium">{show.name}</AppText>
+              <AppText variant="titleMedium" numberOfLines={2}>
+                {show.name}
+              </AppText>
               <AppText tone={show.isLive ? "warning" : "muted"}>
                 {[
                   format(parseISO(show.date), "EEE d MMMM"),

@@ -12,7 +12,10 @@ import {
   getApiErrorMessage,
   getTextErrorMessage,
 } from "../../../core/i18n/errorMessages";
-import { knownScreensAtom } from "../../../core/state/screens";
+import {
+  type KnownScreen,
+  knownScreensAtom,
+} from "../../../core/state/screens";
 import { stagesAtom } from "../../../core/state/show";
 import { useAppServices } from "../../../hooks/useAppServices";
 import { useClockValue } from "../../../hooks/useClockValue";
@@ -22,6 +25,14 @@ import { MAX_SHORT_TEXT_LENGTH } from "../../../models/limits";
 import type { RootScreenProps } from "../../../navigation/types";
 import { PairCodeView } from "../components/PairCodeView";
 import { ScreenFields, type ScreenValues } from "../components/ScreenFields";
+
+/** Receipts identify a screen by its name, so the default must be unique. */
+function getUnusedName(prefix: string, screens: KnownScreen[]): string {
+  const names = new Set(screens.map(({ name }) => name));
+  let number = 1;
+  while (names.has(`${prefix} ${number}`)) number += 1;
+  return `${prefix} ${number}`;
+}
 
 export function PairScreenScreen({
   navigation,
@@ -107,11 +118,10 @@ export function PairScreenScreen({
     );
   }
   const role = changes.role ?? "monitor";
-  const number = screens.filter((screen) => screen.role === role).length + 1;
   const values = {
     stageId: stage.id,
     role,
-    name: changes.name ?? `${t(`role.${role}`)} ${number}`,
+    name: changes.name ?? getUnusedName(t(`role.${role}`), screens),
   };
   const nameError = getTextErrorMessage(
     values.name,

@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
+import { FlatList, useWindowDimensions } from "react-native";
 
 import { EmptyState } from "../../../components/EmptyState";
 import {
@@ -12,38 +12,29 @@ import { LoadingState } from "../../../components/LoadingState";
 import { NoShowState } from "../../../components/NoShowState";
 import { TabScreen } from "../../../components/TabScreen";
 import { connectionAtom } from "../../../core/state/connection";
-import { pairedScreensAtom } from "../../../core/state/screens";
-import { showAtom, stagesAtom } from "../../../core/state/show";
+import type { KnownScreen } from "../../../core/state/screens";
+import { showAtom } from "../../../core/state/show";
 import { useCardGrid } from "../../../hooks/useCardGrid";
+import { useIsShortWindow } from "../../../hooks/useIsShortWindow";
 import { useShows } from "../../../hooks/useShows";
-import type { PairedScreen, Stage } from "../../../models/protocol";
 import type { TabScreenProps } from "../../../navigation/types";
 import { PairedScreenCard } from "../components/PairedScreenCard";
+import { onlineScreenCountAtom, sortedScreensAtom } from "../screenListAtoms";
 
-/** The open show's screens first, by stage, then every other; by name within each. */
-function sortScreens(screens: PairedScreen[], stages: Stage[]): PairedScreen[] {
-  const positions = new Map<string | null, number>(
-    stages.map(({ id, position }) => [id, position]),
-  );
-  const getPosition = ({ stageId }: PairedScreen) =>
-    positions.get(stageId) ?? stages.length;
-  return [...screens].sort(
-    (left, right) =>
-      getPosition(left) - getPosition(right) ||
-      left.name.localeCompare(right.name),
-  );
-}
+/** Larger text does not fit beside a preview. */
+const MAX_ROW_CARD_FONT_SCALE = 1.3;
 
 export function PairedScreensScreen({ navigation }: TabScreenProps<"Screens">) {
   const { t } = useTranslation("pairedScreens");
   const show = useAtomValue(showAtom);
   const shows = useShows().data;
   const isConnecting = useAtomValue(connectionAtom) === "connecting";
-  const screens = sortScreens(
-    useAtomValue(pairedScreensAtom),
-    useAtomValue(stagesAtom),
-  );
+  const screens = useAtomValue(sortedScreensAtom);
+  const onlineCount = useAtomValue(onlineScreenCountAtom);
   const { cardWidth, columnCount, listProps } = useCardGrid(screens.length);
+  const { fontScale } = useWindowDimensions();
+  const isTabletGrid = !useIsShortWindow() && columnCount > 1;
+  const isStacked = isTabletGrid || fontScale > MAX_ROW_CARD_FONT_SCALE;
   const pairAction = {
     label: t("pair.title"),
     icon: "plus",
@@ -67,15 +58,12 @@ export function PairedScreensScreen({ navigation }: TabScreenProps<"Screens">) {
   if (screens.length === 0)
     return <TabScreen title={t("title")}>{renderEmptyState()}</TabScreen>;
 
-  const isOnOtherShow = ({ showId }: PairedScreen) =>
+  const isOnOtherShow = ({ showId }: KnownScreen) =>
     showId !== null && showId !== show?.id;
   return (
     <TabScreen
       title={t("title")}
-      subtitle={t("onlineCount", {
-        onlineCount: screens.filter(({ link }) => link !== "offline").length,
-        count: screens.length,
-      })}
+      subtitle={t("onlineCount", { onlineCount, count: screens.length })}
       actions={
         show &&
         screens.some(isOnOtherShow) && (
@@ -92,10 +80,12 @@ export function PairedScreensScreen({ navigation }: TabScreenProps<"Screens">) {
         {...listProps}
         data={screens}
         keyExtractor={({ id }) => id}
+        initialNumToRender={6}
         windowSize={5}
         renderItem={({ item }) => (
           <PairedScreenCard
-            screen={item}
+            screenId={item.id}
+            isStacked={isStacked}
             width={cardWidth}
             otherShowName={
               isOnOtherShow(item)

@@ -1,11 +1,10 @@
-import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { pairedScreensAtom } from "../../../core/state/screens";
 import { useToast } from "../../../hooks/useToast";
 import type { RootScreenProps } from "../../../navigation/types";
 import { ScreenDetails } from "../components/ScreenDetails";
+import { usePairedScreen } from "../hooks/usePairedScreen";
 
 export function ScreenDetailsScreen({
   navigation,
@@ -13,9 +12,7 @@ export function ScreenDetailsScreen({
 }: RootScreenProps<"ScreenDetails">) {
   const { t } = useTranslation("pairedScreens");
   const showToast = useToast();
-  const screen = useAtomValue(pairedScreensAtom).find(
-    ({ id }) => id === route.params.screenId,
-  );
+  const screen = usePairedScreen(route.params.screenId);
   const isUnpaired = screen === undefined;
 
   // By this operator, by another, or on the device itself.

@@ -1,9 +1,12 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
+import { spacing } from "../../../app/spacing";
 import { StateChip } from "../../../components/StateChip";
 import { NEVER_SEEN_AT } from "../../../core/state/screens";
 import { useElapsedText } from "../../../hooks/useElapsedText";
 import type { PairedScreen } from "../../../models/protocol";
+import { useIsOutOfSync } from "../hooks/useIsOutOfSync";
 
 interface Props {
   screen: PairedScreen;
@@ -25,7 +28,7 @@ function OfflineChip({ screen: { lastSeenAt } }: Props) {
   );
 }
 
-export function LinkChip({ screen }: Props) {
+function LinkChip({ screen }: Props) {
   const { t } = useTranslation("pairedScreens");
   if (screen.link === "offline") return <OfflineChip screen={screen} />;
   return screen.link === "internet" ? (
@@ -34,3 +37,29 @@ export function LinkChip({ screen }: Props) {
     <StateChip icon="wifi" tone="primary" label={t("link.local")} />
   );
 }
+
+export function ScreenStatusChips({ screen }: Props) {
+  const { t } = useTranslation("pairedScreens");
+  const isOutOfSync = useIsOutOfSync(screen);
+  return (
+    <View style={styles.chips}>
+      <LinkChip screen={screen} />
+      {isOutOfSync && (
+        <StateChip
+          icon="sync-alert"
+          tone="warning"
+          label={t("outOfSync.chip")}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.xs,
+    marginTop: spacing.sm,
+  },
+});
