@@ -2,10 +2,12 @@ import { addMinutes } from "date-fns";
 
 import type { MemberHelloAcknowledgement } from "../../src/models/protocol";
 import { capture, captureDisplay } from "../support/capture";
-import { tapTwice } from "../support/controlSteps";
+import { getButton, tapTwice } from "../support/controlSteps";
 import {
   createLiveShow,
   LONGEST_CUES,
+  LONGEST_EMERGENCY,
+  LONGEST_NAME,
   openLeaveDialog,
   raiseEmergency,
 } from "../support/displaySteps";
@@ -110,10 +112,7 @@ test("monitor emergencies", async ({ api, openScreen }) => {
     return emergencyId;
   }
   await api.sendAction("cue.send", { stageId, kind: "blackout" });
-  const emergencyId = await captureEmergency(
-    "Severe weather is ten minutes away. Stop playing, switch off all amplifiers, and leave the stage by the rear steps. Follow the stewards in yellow to the shelter behind gate four. Leave your equipment.",
-    "longest",
-  );
+  const emergencyId = await captureEmergency(LONGEST_EMERGENCY, "longest");
   await api.sendAction("emergency.clear", { showId, emergencyId });
   await captureEmergency(
     "Lightning nearby. Stop playing and leave the stage by the rear steps.",
@@ -148,9 +147,46 @@ test("board", async ({ api, openScreen }) => {
   await captureDisplay(page, "board-emergency");
 });
 
+test("longest names", async ({ api, openScreen }) => {
+  const { stageId } = await api.createShow({
+    name: LONGEST_NAME,
+    stageNames: [LONGEST_NAME],
+  });
+  await api.startSet(await api.createSet(stageId, { artist: LONGEST_NAME }));
+  await api.createSet(stageId, {
+    artist: LONGEST_NAME,
+    plannedStart: addMinutes(new Date(), 35),
+  });
+  for (const role of ["monitor", "board"] as const) {
+    const { page } = await openScreen({ stageId, role });
+    await expect(page.getByRole("timer")).toBeVisible();
+    await captureDisplay(page, `${role}-longest-names`);
+  }
+});
+
+test("permission prompt", async ({ api, openScreen }) => {
+  const { stageId } = await createLiveShow(api, 26 * 60);
+  const { page } = await openScreen({ stageId });
+  await expect(page.getByRole("timer")).toBeVisible();
+  await page.evaluate(() => {
+    const { appActivity, localLinkPermissions } = window.setcallAdapters;
+    localLinkPermissions.status = {
+      wifi: "undetermined",
+      bluetooth: "undetermined",
+    };
+    appActivity.setForeground(true);
+  });
+  await expect(page.getByText("Allow access")).toBeVisible();
+  await captureDisplay(page, "display-permissions");
+});
+
 test("help request", async ({ api, openScreen, openOperator }) => {
   const { showId, stageId } = await createLiveShow(api, 26 * 60);
   const { page, uplink } = await openScreen({ stageId });
+  await captureDisplay(page, "display-help-armed", () =>
+    getButton(page, "Request help").click(),
+  );
+  await expect(getButton(page, "Request help")).toBeVisible();
   await tapTwice(page, "Request help");
   await captureDisplay(page, "display-help-form");
   uplink.cut();
@@ -189,6 +225,14 @@ test("pairing and leaving", async ({ api, openGuest, server }) => {
   await codeField.fill(code === "000000" ? "000001" : "000000");
   await expect(page.getByRole("alert")).toBeVisible();
   await capture(page, "pair-code-wrong");
+  const expiredCode = await api.createPairCode({ stageId });
+  await server.runQuery(
+    "UPDATE screens SET code_expires_at = now() - interval '1 minute' WHERE id = $1",
+    [expiredCode.screenId],
+  );
+  await codeField.fill(expiredCode.code);
+  await expect(page.getByText(/has expired/)).toBeVisible();
+  await capture(page, "pair-code-expired");
   await codeField.fill(code);
   await expect(page.getByRole("timer")).toBeVisible();
   await captureDisplay(page, "display-leave", async () => {

@@ -47,6 +47,13 @@ test("Settings with a long name and blocked permissions", async ({
   );
 });
 
+test("Settings before the permission prompts", async ({ openOperator }) => {
+  const { page } = await openOperator({ notifications: "undetermined" });
+  await openSettings(page);
+  await expect(page.getByText("Allow notifications")).toBeVisible();
+  await capture(page, "settings-not-asked");
+});
+
 test("signing out with a queue", async ({ api, openOperator }) => {
   const { showId, stageId } = await api.createShow();
   await api.createSet(stageId, { artist: "Low Tide" });

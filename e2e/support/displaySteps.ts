@@ -38,6 +38,16 @@ export async function openLeaveDialog(page: Page) {
   await page.mouse.up();
 }
 
+export const STAGE_NAMES = ["Main Stage", "Forest Tent", "Harbour Stage"];
+
+/** 120 code points, the longest name. */
+export const LONGEST_NAME =
+  "The second monitor from the left on the upper truss behind the follow spot, facing the drum riser and the backing vocals";
+
+/** 200 code points, the longest emergency. */
+export const LONGEST_EMERGENCY =
+  "Severe weather is ten minutes away. Stop playing, switch off all amplifiers, and leave the stage by the rear steps. Follow the stewards in yellow to the shelter behind gate four. Leave your equipment.";
+
 /** Each is 120 code points, the longest cue. */
 export const LONGEST_CUES = {
   sentence:

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { capture } from "../support/capture";
 import {
   getButton,
@@ -7,12 +5,14 @@ import {
   openTab,
   tapTwice,
 } from "../support/controlSteps";
+import {
+  createLiveShow,
+  LONGEST_NAME,
+  STAGE_NAMES,
+} from "../support/displaySteps";
 import { expect, test } from "../support/fixtures";
-import { createServerClient } from "../support/serverClient";
 
-const STAGE_NAMES = ["Main Stage", "Forest Tent", "Harbour Stage"];
-
-test("screens: the list and one screen's details", async ({
+test("the list and one screen's details", async ({
   api,
   openOperator,
   openScreen,
@@ -38,7 +38,7 @@ test("screens: the list and one screen's details", async ({
   await openScreen({ stageId: stageIds[1], name: "Green room", role: "board" });
   const { screen } = await api.pairScreen({
     stageId: stageIds[2],
-    name: "Harbour left, on the truss behind the second follow spot",
+    name: LONGEST_NAME,
   });
   await server.runQuery(
     "UPDATE screens SET link = 'offline', last_seen = now() - interval '2 minutes' WHERE id = $1",
@@ -53,11 +53,14 @@ test("screens: the list and one screen's details", async ({
 
   await page.getByRole("button", { name: "Downstage centre" }).click();
   await capture(page, "screens-details");
+  await capture(page, "screens-details-armed", () =>
+    getButton(page, "Blackout").click(),
+  );
   await getField(page, "Name").fill("");
   await capture(page, "screens-details-error");
 });
 
-test("screens: pairing", async ({ api, openOperator }) => {
+test("pairing", async ({ api, openOperator }) => {
   const { showId } = await api.createShow({ stageNames: STAGE_NAMES });
   const { page } = await openOperator({ showId });
   await openTab(page, "Screens");
@@ -75,11 +78,7 @@ test("screens: pairing", async ({ api, openOperator }) => {
   await capture(page, "screens-paired");
 });
 
-test("screens: moving from a past show", async ({
-  api,
-  openOperator,
-  openScreen,
-}) => {
+test("moving from a past show", async ({ api, openOperator, openScreen }) => {
   const pastShow = await api.createShow({
     name: "Northlight, day one",
     date: "2020-07-17",
@@ -100,55 +99,46 @@ test("screens: moving from a past show", async ({
   await capture(page, "run-permissions");
 });
 
-test("emergency", async ({ api, openOperator, openScreen }) => {
-  const { showId, stageIds } = await api.createShow({
-    name: "Northlight Festival",
-    stageNames: STAGE_NAMES,
+test("an expired pair code", async ({ api, openOperator }) => {
+  const { showId } = await api.createShow();
+  const { page } = await openOperator({ showId });
+  await page.route("**/screens/pair-codes", async (route) => {
+    const response = await route.fetch();
+    const expiresAt = new Date().toISOString();
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), expiresAt },
+    });
   });
-  await openScreen({ stageId: stageIds[1] });
-  const { page } = await openOperator({ showId, name: "Theo" });
-  await openTab(page, "Emergency");
-  await getButton(page, "Send to all stages").click();
-  await capture(page, "emergency-empty-message");
-
-  await page.getByRole("radio", { name: "Forest Tent" }).click();
-  await getField(page, "Message").fill(
-    "Medic needed at the barrier. Stop playing.",
-  );
-  await tapTwice(page, "Send to Forest Tent");
-  await expect(page.getByText("On 1 of 1 screen")).toBeVisible();
-  await getButton(page, "Lightning").click();
-  await capture(page, "emergency-active");
-  await openTab(page, "Run");
-  await capture(page, "emergency-banner");
-  await openTab(page, "Emergency");
-  await tapTwice(page, "Clear emergency");
-  await expect(page.getByText(/cleared by/)).toBeVisible();
-  await capture(page, "emergency-history");
+  await openTab(page, "Screens");
+  await getButton(page, "Pair screen").click();
+  await getButton(page, "Get code").click();
+  await expect(getButton(page, "Get a new code")).toBeVisible();
+  await capture(page, "screens-pair-expired");
 });
 
-test("help inbox", async ({ api, openOperator, server }) => {
-  const { showId, stageId } = await api.createShow();
-  await api.startSet(
-    await api.createSet(stageId, { artist: "The Paper Lanterns" }),
-  );
-  const screenClient = createServerClient(
-    server,
-    (await api.pairScreen({ stageId, name: "Drum riser" })).token,
-  );
-  const { page } = await openOperator({ showId, url: "setcall://help" });
-  await expect(page.getByText("No one needs help")).toBeVisible();
-  await capture(page, "help-empty");
+test("the local link, and a screen that is out of sync", async ({
+  api,
+  openOperator,
+  openScreen,
+}) => {
+  const { showId, stageId } = await createLiveShow(api, 26 * 60);
+  const monitor = await openScreen({ stageId, hasLocalLink: true });
+  const { page, uplink } = await openOperator({ showId, hasLocalLink: true });
+  await openTab(page, "Screens");
+  await expect(page.getByText("Internet", { exact: true })).toBeVisible();
+  uplink.cut();
+  await expect(page.getByText("Local", { exact: true })).toBeVisible();
+  await capture(page, "screens-local-link");
 
-  for (const [reason, state] of [
-    ["Water", "resolved"],
-    ["No sound in my in-ears", "acknowledged"],
-    ["mic", null],
-  ]) {
-    const helpRequestId = randomUUID();
-    await screenClient.sendAction("help.request", { helpRequestId, reason });
-    if (state) await api.sendAction("help.update", { helpRequestId, state });
-  }
-  await expect(page.getByRole("region", { name: "mic" })).toBeVisible();
-  await capture(page, "help-inbox");
+  await openTab(page, "Run");
+  await tapTwice(page, "Pause");
+  await expect(monitor.page.getByText("Paused")).toBeVisible();
+  const colleague = await openOperator({ showId, name: "Theo" });
+  await openTab(colleague.page, "Screens");
+  await colleague.page.getByText("Out of sync").waitFor();
+  await capture(colleague.page, "screens-out-of-sync");
+  await colleague.page.getByText("Out of sync").click();
+  await getButton(colleague.page, "Resync").waitFor();
+  await capture(colleague.page, "screens-resync");
 });
