@@ -110,8 +110,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   multilineInput: {
-    minHeight: 116,
-    paddingBottom: spacing.xl,
+    // A margin, because text that scrolls would run through padding into the counter.
+    marginBottom: spacing.lg + spacing.xs,
+    minHeight: 88,
+    paddingBottom: 0,
     paddingTop: spacing.base,
     textAlignVertical: "top",
   },
