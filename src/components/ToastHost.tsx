@@ -15,6 +15,8 @@ import { Touchable } from "./Touchable";
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
+/** The action leads to the whole text, which could otherwise cover the show's controls. */
+const MAX_ACTION_TOAST_LINE_COUNT = 4;
 
 /** Keeps the toast within the app bar's height. */
 const COMPACT_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: 1.2 };
@@ -68,6 +70,7 @@ export function ToastHost() {
       >
         <AppText
           variant="titleSmall"
+          numberOfLines={action && MAX_ACTION_TOAST_LINE_COUNT}
           {...textProps}
           style={[styles.message, { color: colors.inverseOnSurface }]}
         >
