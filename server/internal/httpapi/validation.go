@@ -8,6 +8,8 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/go-chi/chi/v5"
+
+	"setcall/server/internal/apierror"
 )
 
 const (
@@ -48,7 +50,8 @@ func (h *handler) validateRequest(next http.Handler) http.Handler {
 		for _, parameter := range route.Operation.Parameters {
 			input.PathParams[parameter.Value.Name] = chi.URLParam(r, parameter.Value.Name)
 			if err := openapi3filter.ValidateParameter(r.Context(), input, parameter.Value); err != nil {
-				h.writeRequestError(w, r, err)
+				refusal := apierror.FromValidationError(err)
+				h.writeError(w, r, refusal.WithMessage("%s: %s", parameter.Value.Name, refusal).WithField(parameter.Value.Name))
 				return
 			}
 		}
