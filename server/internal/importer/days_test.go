@@ -26,6 +26,17 @@ func TestOnlyTheShowDayIsTaken(t *testing.T) {
 	}
 }
 
+func TestAGuessAboutTimesAfterMidnightIsStated(t *testing.T) {
+	for rows, expectedNotice := range map[string]string{
+		"15 July,X,20:00\n16 July,A,20:00\n16 July,B,00:45": "Line 4 starts before 06:00, so its day could mean either night. It was read as Thursday night into Friday.",
+		"Thu,X,20:00\nFri,A,20:00\nFri,B,00:45":             "Line 4 starts before 06:00, so its day could mean either night. It was read as Friday night into Saturday.",
+	} {
+		t.Run(rows, func(t *testing.T) {
+			assert.Equal(t, []string{expectedNotice}, previewText(t, createSnapshot("Main"), "Day,Act,Start\n"+rows).Notices)
+		})
+	}
+}
+
 func TestTheFirstDaySectionMayStartAboveTheHeader(t *testing.T) {
 	preview := previewText(t, createSnapshot("Main"), "Thursday\nAct,Time\nX,19:00-20:00\nFriday\nAct,Time\nA,19:00-20:00")
 

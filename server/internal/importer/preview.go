@@ -22,7 +22,7 @@ func Preview(data []byte, snapshot api.Snapshot, stageID *uuid.UUID) (api.Import
 		return api.ImportPreview{}, Plan{}, err
 	}
 	rows := source.parseRows(day)
-	scheduleRows(rows, day)
+	scheduleNotices := scheduleRows(rows, day)
 
 	// A file with no stage column describes one stage and leaves the others alone.
 	coveredStages := snapshot.Stages
@@ -54,7 +54,7 @@ func Preview(data []byte, snapshot api.Snapshot, stageID *uuid.UUID) (api.Import
 		MissingSets:      builder.missingSets,
 		OtherDayRowCount: len(rows) - len(dayRows),
 		NeedsStage:       len(coveredStages) == 0,
-		Notices:          append([]string{}, source.notices...),
+		Notices:          append(append([]string{}, scheduleNotices...), source.notices...),
 	}
 	for _, row := range dayRows {
 		row.Change = builder.addRow(row, matches[row])

@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"fmt"
 	"slices"
 	"time"
 
@@ -10,8 +11,9 @@ import (
 
 const defaultDurationSeconds = 60 * 60
 
-// scheduleRows turns parsed times into instants and durations.
-func scheduleRows(rows []*row, day showDay) {
+// scheduleRows turns parsed times into instants and durations. It returns a
+// notice for the first row that a guess about its night included or left out.
+func scheduleRows(rows []*row, day showDay) (notices []string) {
 	calendarEvidence := weighCalendarDates(rows)
 	for _, row := range rows {
 		if row.start == nil {
@@ -19,8 +21,15 @@ func scheduleRows(rows []*row, day showDay) {
 			continue
 		}
 		isCalendarDate := calendarEvidence > 0 || (calendarEvidence == 0 && !row.isWeekday)
-		row.schedule(day, row.getStartWallTime(day, isCalendarDate))
+		startWallTime := row.getStartWallTime(day, isCalendarDate)
+		row.schedule(day, startWallTime)
+
+		if calendarEvidence == 0 && notices == nil && day.contains(startWallTime) != day.contains(row.getStartWallTime(day, !isCalendarDate)) {
+			notices = append(notices, fmt.Sprintf("Line %d starts before 06:00, so its day could mean either night. It was read as %s night into %s.",
+				row.LineNumber, getShowDate(startWallTime).Weekday(), startWallTime.Weekday()))
+		}
 	}
+	return notices
 }
 
 // weighCalendarDates tells how a day column labels a Friday night's 00:45: it is
