@@ -35,5 +35,5 @@ export function Figures({ figures }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  figure: { flexGrow: 1 },
+  figure: { flexGrow: 1, minWidth: 44 },
 });

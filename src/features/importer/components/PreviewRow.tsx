@@ -83,11 +83,15 @@ export const PreviewRow = memo(function PreviewRowContent({
           >
             {item.artist || t("row.noArtist")}
           </AppText>
-          {details ? <AppText tone="muted">{details}</AppText> : null}
+          <View style={styles.details}>
+            <AppText tone="muted" style={styles.detailText}>
+              {details}
+            </AppText>
+            {change !== "unchanged" && (
+              <StateChip label={t(`row.change.${change}`)} {...CHIPS[change]} />
+            )}
+          </View>
         </View>
-        {change !== "unchanged" && (
-          <StateChip label={t(`row.change.${change}`)} {...CHIPS[change]} />
-        )}
       </View>
       {previousValues ? (
         <Remark icon="history">
@@ -116,7 +120,16 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     paddingVertical: spacing.md,
   },
-  row: { alignItems: "center", flexDirection: "row", gap: spacing.md },
-  times: { minWidth: 44 },
+  row: { flexDirection: "row", gap: spacing.md },
+  details: {
+    alignItems: "center",
+    columnGap: spacing.sm,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    rowGap: spacing.xs,
+  },
+  detailText: { flexShrink: 1 },
+  times: { gap: spacing.xxs, minWidth: 44 },
   deletedText: { textDecorationLine: "line-through" },
 });

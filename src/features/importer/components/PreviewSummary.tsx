@@ -67,7 +67,7 @@ export function PreviewSummary({ preview, fileName, onStartOver }: Props) {
         </Remark>
       )}
       {notices.map((notice) => (
-        <Remark key={notice} icon="alert-outline" tone="warning">
+        <Remark key={notice} icon="information-outline" tone="default">
           {notice}
         </Remark>
       ))}

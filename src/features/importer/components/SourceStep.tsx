@@ -83,7 +83,7 @@ export function SourceStep({
         />
       )}
       <Card style={styles.card}>
-        <SheetIllustration />
+        {!failure && <SheetIllustration />}
         <View style={styles.text}>
           <AppText role="heading" variant="titleLarge">
             {t("source.title")}

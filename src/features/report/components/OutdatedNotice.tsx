@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../app/spacing";
-import { Button } from "../../../components/Button";
+import { IconButton } from "../../../components/IconButton";
+import { layoutStyles } from "../../../components/layoutStyles";
 import { Notice } from "../../../components/Notice";
 
 interface Props {
@@ -13,12 +14,13 @@ interface Props {
 export function OutdatedNotice({ onRetry }: Props) {
   const { t } = useTranslation(["report", "common"]);
   return (
-    <View style={styles.container}>
-      <Notice icon="update" tone="warning" message={t("outdated")} />
-      <Button
+    <View style={[layoutStyles.row, styles.container]}>
+      <View style={layoutStyles.fill}>
+        <Notice icon="update" tone="warning" message={t("outdated")} />
+      </View>
+      <IconButton
         label={t("common:actions.retry")}
         icon="refresh"
-        isCompact
         onPress={onRetry}
       />
     </View>
@@ -26,5 +28,5 @@ export function OutdatedNotice({ onRetry }: Props) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, paddingVertical: spacing.sm },
+  container: { paddingVertical: spacing.sm },
 });
