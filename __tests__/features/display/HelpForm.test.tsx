@@ -89,9 +89,37 @@ it("sends a repeated reason once", async () => {
   expect(getRequests()).toHaveLength(1);
 });
 
-it("sends the same reason again after a minute", async () => {
-  const { getRequests, requestHelp } = await renderHelp();
+it("says why it does not repeat a reason that is still open", async () => {
+  const { requestHelp } = await renderHelp();
   await requestHelp("Water");
+  await advanceTime(60_000);
+  await requestHelp("Water");
+  expect(screen.getByText(/already asked for this/)).toBeOnTheScreen();
+});
+
+it("names the limit for a sixth unanswered request", async () => {
+  const { requestHelp } = await renderHelp();
+  for (const reason of [
+    "Water",
+    "Medic",
+    "Security",
+    "Need a tech",
+    "Mic problem",
+  ]) {
+    await requestHelp(reason);
+    await advanceTime(60_000);
+  }
+  await requestHelp("Can’t hear myself");
+  expect(screen.getByText(/your last 5 requests/)).toBeOnTheScreen();
+});
+
+it("sends an acknowledged reason again after a minute", async () => {
+  const { getRequests, requestHelp, server } = await renderHelp();
+  await requestHelp("Water");
+  server.sendAction({
+    name: "help.update",
+    payload: { helpRequestId: getRequests()[0]!.id, state: "acknowledged" },
+  });
   await advanceTime(60_000);
   await requestHelp("Water");
   expect(getRequests()).toHaveLength(2);

@@ -90,7 +90,7 @@ func TestRelayWithoutScreenIDIsRefused(t *testing.T) {
 	assert.ErrorIs(t, err, apierror.InvalidInput)
 }
 
-func TestRepeatedReasonAcknowledgesTheUnresolvedRequest(t *testing.T) {
+func TestRepeatedReasonAcknowledgesTheOpenRequest(t *testing.T) {
 	f := createShowFixture(t)
 	screen := f.pairMonitor(f.mainID)
 	first := f.requestHelp(screen, "mic")
@@ -106,7 +106,26 @@ func TestReasonOfAResolvedRequestCreatesANewOne(t *testing.T) {
 	assert.NotEqual(t, resolved.ID, f.requestHelp(screen, "mic").ID)
 }
 
-func TestSixthUnresolvedRequestIsRefused(t *testing.T) {
+func TestReasonOfAnAcknowledgedRequestCreatesANewOne(t *testing.T) {
+	f := createShowFixture(t)
+	screen := f.pairMonitor(f.mainID)
+	acknowledged := f.requireHelpUpdated(f.sendHelpUpdate(f.requestHelp(screen, "mic").ID, api.HelpRequestStateAcknowledged))
+
+	assert.NotEqual(t, acknowledged.ID, f.requestHelp(screen, "mic").ID)
+}
+
+func TestAcknowledgedRequestsDoNotCountTowardTheLimit(t *testing.T) {
+	f := createShowFixture(t)
+	screen := f.pairMonitor(f.mainID)
+	for index := range 5 {
+		request := f.requestHelp(screen, fmt.Sprint("reason ", index))
+		f.requireHelpUpdated(f.sendHelpUpdate(request.ID, api.HelpRequestStateAcknowledged))
+	}
+
+	assert.Equal(t, "mic", f.requestHelp(screen, "mic").Reason)
+}
+
+func TestSixthOpenRequestIsRefused(t *testing.T) {
 	f := createShowFixture(t)
 	screen := f.pairMonitor(f.mainID)
 	for index := range 5 {

@@ -17,6 +17,8 @@ var helpStateOrder = []api.HelpRequestState{
 // FindEquivalentHelpRequest returns the request that makes create redundant, or
 // nil if create is new and within the screen's limit. knownRequests holds the
 // screen's unresolved requests, and the one with create's id if it exists.
+// Only open requests count as duplicates or toward the limit, so that one that
+// was acknowledged and never resolved cannot silence the screen.
 func FindEquivalentHelpRequest(knownRequests []api.HelpRequest, screenID uuid.UUID, create api.HelpRequestCreate) (*api.HelpRequest, error) {
 	for _, request := range knownRequests {
 		if request.ID != create.HelpRequestID {
@@ -27,13 +29,18 @@ func FindEquivalentHelpRequest(knownRequests []api.HelpRequest, screenID uuid.UU
 		}
 		return &request, nil
 	}
+	openCount := 0
 	for _, request := range knownRequests {
+		if request.State != api.HelpRequestStateOpen {
+			continue
+		}
 		if strings.EqualFold(request.Reason, create.Reason) {
 			return &request, nil
 		}
+		openCount++
 	}
-	if len(knownRequests) >= maxUnresolvedHelpRequestCount {
-		return nil, apierror.InvalidState.WithMessage("a screen can have at most %d unresolved help requests", maxUnresolvedHelpRequestCount)
+	if openCount >= maxOpenHelpRequestCount {
+		return nil, apierror.InvalidState.WithMessage("a screen can have at most %d open help requests", maxOpenHelpRequestCount)
 	}
 	return nil, nil
 }

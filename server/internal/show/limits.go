@@ -17,10 +17,10 @@ const (
 	MaxDurationSeconds              = 36000
 	DefaultMinimumChangeoverSeconds = 900
 
-	minExtensionSeconds           = 60
-	maxExtensionSeconds           = 3600
-	maxUnresolvedHelpRequestCount = 5
-	minShowYear                   = 2000
-	maxShowYear                   = 2999
-	undoTimeout                   = 2 * time.Minute
+	minExtensionSeconds     = 60
+	maxExtensionSeconds     = 3600
+	maxOpenHelpRequestCount = 5
+	minShowYear             = 2000
+	maxShowYear             = 2999
+	undoTimeout             = 2 * time.Minute
 )

@@ -4,6 +4,7 @@ import { normalizeText } from "../../models/text";
 
 const RATE_LIMIT_WINDOW_MS = MINUTE_MS;
 const MAX_REQUEST_COUNT_PER_WINDOW = 3;
+export const MAX_OPEN_HELP_REQUEST_COUNT = 5;
 
 export type HelpStatus = "notSent" | "sent" | "noCrew" | "acknowledged";
 
@@ -20,23 +21,25 @@ export function getHelpStatus(
   return isDeliveryOverdue ? "noCrew" : "sent";
 }
 
-/** Why a new request would flood the crew, given this screen's unresolved `requests`. */
+/**
+ * Why a new request would flood the crew, given this screen's unresolved
+ * `requests`. It includes the server's rules, whose refusal the artist would not see.
+ */
 export function getHelpRefusal(
   requests: HelpRequest[],
   reason: string,
   nowMs: number,
-): "duplicate" | "tooFrequent" | null {
+): "duplicate" | "tooFrequent" | "tooMany" | null {
   const recentRequests = requests.filter(
     ({ createdAt }) => nowMs - parseInstant(createdAt) < RATE_LIMIT_WINDOW_MS,
   );
+  const openRequests = requests.filter(({ state }) => state === "open");
   const comparedReason = normalizeText(reason).toLowerCase();
-  if (
-    recentRequests.some(
-      (request) => request.reason.toLowerCase() === comparedReason,
-    )
-  ) {
-    return "duplicate";
-  }
+  const isDuplicate = [...recentRequests, ...openRequests].some(
+    (request) => request.reason.toLowerCase() === comparedReason,
+  );
+  if (isDuplicate) return "duplicate";
+  if (openRequests.length >= MAX_OPEN_HELP_REQUEST_COUNT) return "tooMany";
   return recentRequests.length >= MAX_REQUEST_COUNT_PER_WINDOW
     ? "tooFrequent"
     : null;

@@ -16,7 +16,7 @@ import { useSendAction } from "../../../hooks/useSendAction";
 import { MAX_SHORT_TEXT_LENGTH } from "../../../models/limits";
 import { normalizeText } from "../../../models/text";
 import { ownHelpRequestsAtom } from "../displayAtoms";
-import { getHelpRefusal } from "../helpStatus";
+import { getHelpRefusal, MAX_OPEN_HELP_REQUEST_COUNT } from "../helpStatus";
 
 const REASONS = [
   ["sound", "ear-hearing"],
@@ -97,6 +97,14 @@ export function HelpForm({ draft, onChangeDraft, onClose }: Props) {
           />
         ))}
       </View>
+      <FieldError
+        message={
+          refusal &&
+          t(`help.refusal.${refusal}`, {
+            maxCount: MAX_OPEN_HELP_REQUEST_COUNT,
+          })
+        }
+      />
       <View style={styles.draftRow}>
         <TextField
           isLabelHidden
@@ -123,7 +131,6 @@ export function HelpForm({ draft, onChangeDraft, onClose }: Props) {
           style={styles.send}
         />
       </View>
-      <FieldError message={refusal && t(`help.refusal.${refusal}`)} />
     </ScrollView>
   );
 }
