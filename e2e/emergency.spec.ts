@@ -1,24 +1,8 @@
-import { randomUUID } from "node:crypto";
-
 import { getButton, getField, openTab, tapTwice } from "./support/controlSteps";
+import { raiseEmergency } from "./support/displaySteps";
 import { expect, test } from "./support/fixtures";
-import type { ShowApi } from "./support/showApi";
 
 const MESSAGE = "Lightning nearby. Leave the stage.";
-
-function raiseEmergency(
-  api: ShowApi,
-  showId: string,
-  text = MESSAGE,
-  stageId: string | null = null,
-) {
-  return api.sendAction("emergency.raise", {
-    showId,
-    emergencyId: randomUUID(),
-    stageId,
-    text,
-  });
-}
 
 test("acceptance 6: an emergency to all stages shows on both monitors until it is cleared", async ({
   api,
@@ -55,7 +39,7 @@ test("acceptance 6: an emergency to all stages shows on both monitors until it i
 test("an emergency beats a blackout", async ({ api, openScreen }) => {
   const { showId, stageId } = await api.createShow();
   const monitor = await openScreen({ stageId });
-  await raiseEmergency(api, showId);
+  await raiseEmergency(api, showId, MESSAGE);
   await api.sendAction("cue.send", { stageId, kind: "blackout" });
   await monitor.relaunch();
   await expect(monitor.page.getByRole("alert")).toContainText(MESSAGE);
@@ -67,7 +51,7 @@ test("an emergency survives kill -9 and reaches a board that is paired later", a
   server,
 }) => {
   const { showId, stageId } = await api.createShow();
-  await raiseEmergency(api, showId);
+  await raiseEmergency(api, showId, MESSAGE);
   await server.kill();
   await server.start();
   const board = await openScreen({ stageId, role: "board" });
@@ -80,7 +64,7 @@ test("an emergency stays when another is cleared", async ({
   openScreen,
 }) => {
   const { showId, stageId } = await api.createShow();
-  await raiseEmergency(api, showId);
+  await raiseEmergency(api, showId, MESSAGE);
   await raiseEmergency(api, showId, "Medic needed", stageId);
   const monitor = await openScreen({ stageId });
   const { page } = await openOperator({ showId });
@@ -105,7 +89,7 @@ test("an operator with another show open is notified and sees the banner", async
   const { page } = await openOperator({ showId: otherShow.showId });
   await expect(getButton(page, "Add set")).toBeVisible();
 
-  await raiseEmergency(api, showId);
+  await raiseEmergency(api, showId, MESSAGE);
 
   await expect(
     page.getByRole("button", { name: /Emergency active/ }),

@@ -164,6 +164,18 @@ test("longest names", async ({ api, openScreen }) => {
   }
 });
 
+test("before the first connection", async ({ api, openGuest }) => {
+  const { stageId } = await api.createShow();
+  const { code } = await api.createPairCode({ stageId });
+  const { page } = await openGuest();
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await page.reload();
+  await getButton(page, "Use this device as a screen").click();
+  await page.getByLabel("Pair code").fill(code);
+  await expect(page.getByText("Connecting")).toBeVisible();
+  await captureDisplay(page, "display-connecting");
+});
+
 test("permission prompt", async ({ api, openScreen }) => {
   const { stageId } = await createLiveShow(api, 26 * 60);
   const { page } = await openScreen({ stageId });

@@ -4,17 +4,18 @@ import type { Page } from "@playwright/test";
 
 import type { ShowApi } from "./showApi";
 
-/** Returns the id of a new emergency for every stage of the show. */
+/** Returns the id of a new emergency for `stageId`, or for every stage of the show. */
 export async function raiseEmergency(
   api: ShowApi,
   showId: string,
   text: string,
+  stageId: string | null = null,
 ) {
   const emergencyId = randomUUID();
   await api.sendAction("emergency.raise", {
     showId,
     emergencyId,
-    stageId: null,
+    stageId,
     text,
   });
   return emergencyId;
