@@ -96,6 +96,16 @@ function resolveCurfew(day: ShowDay, text: string): number | null {
   );
 }
 
+/** Every card checks its curfew each second, and zone lookups are slow on a phone's Intl polyfill. */
+const curfewMsCache = new Map<string, number | null>();
+
+function getCurfewMs(day: ShowDay, text: string): number | null {
+  const key = `${day.date} ${text} ${day.timeZone}`;
+  const curfewMs = curfewMsCache.get(key) ?? resolveCurfew(day, text);
+  curfewMsCache.set(key, curfewMs);
+  return curfewMs;
+}
+
 /** Minutes, rounded up, by which the last expected end passes the curfew. Zero if it does not. */
 export function getMinutesPastCurfew(
   stage: Stage,
@@ -103,7 +113,7 @@ export function getMinutesPastCurfew(
   nowMs: number,
 ): number {
   if (stage.curfew === null) return 0;
-  const curfewMs = resolveCurfew(day, stage.curfew);
+  const curfewMs = getCurfewMs(day, stage.curfew);
   const liveSet = findLiveSet(stage.sets);
   const lastEndMs =
     getExpectedSlots(stage, nowMs).at(-1)?.endMs ??
