@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     flexDirection: "row",
     minHeight: sizes.control + spacing.sm,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
   },
   barWithoutBack: { paddingStart: spacing.md },
   titles: { flex: 1, paddingHorizontal: spacing.xs },

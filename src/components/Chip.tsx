@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     maxWidth: 280,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    paddingVertical: spacing.xs,
   },
   chip: {
     alignItems: "center",

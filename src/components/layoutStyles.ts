@@ -12,4 +12,6 @@ export const layoutStyles = StyleSheet.create({
     width: "100%",
   },
   row: { alignItems: "center", flexDirection: "row", gap: spacing.sm },
+  /** Its buttons stay equally high when a label wraps. */
+  buttonRow: { flexDirection: "row", gap: spacing.sm },
 });

@@ -89,7 +89,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               variant="labelSmall"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.15}
               style={[
                 { color: tabColors.label },
                 isSelected && styles.selectedLabel,

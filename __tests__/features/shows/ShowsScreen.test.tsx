@@ -66,6 +66,18 @@ test("an empty form names what is missing and sends nothing", async () => {
   expect(server.requestLog).not.toContain("POST /shows");
 });
 
+test("a new show takes its creator's time zone", async () => {
+  const { user } = await renderApp({
+    arrange({ adapters }) {
+      adapters.locale.getTimeZone = () => "America/Los_Angeles";
+    },
+  });
+
+  await pressButton(user, "New show");
+
+  expect(getButton("Time zone: Los Angeles")).toBeOnTheScreen();
+});
+
 test("a failed create keeps the form", async () => {
   const { uplink, user } = await renderApp();
   await pressButton(user, "New show");

@@ -30,7 +30,7 @@ export function DecisionCard({ title, message, actions, children }: Props) {
           <ActionRow key={action.payload.actionId} action={action} />
         ))}
       </View>
-      <View style={layoutStyles.row}>{children}</View>
+      <View style={layoutStyles.buttonRow}>{children}</View>
     </Card>
   );
 }

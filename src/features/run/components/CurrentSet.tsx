@@ -40,7 +40,11 @@ export function CurrentSet({ show, stage, set, controlLayout }: Props) {
   return (
     <>
       <View>
-        <AppText variant="titleLarge" numberOfLines={1}>
+        <AppText
+          variant="titleLarge"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+        >
           {set.artist}
         </AppText>
         <CountdownText countdown={countdown} fontSize={fontSize} tone={tone} />

@@ -36,7 +36,7 @@ export function IdleStage({ stage }: Props) {
             : t(isEmpty ? "empty.message" : "finished.allSkipped")}
         </AppText>
       </View>
-      <View style={layoutStyles.row}>
+      <View style={layoutStyles.buttonRow}>
         <Button
           variant={isEmpty ? "primary" : "neutral"}
           icon="plus"

@@ -49,7 +49,7 @@ export function HoldShowScreen() {
       title={t("hold.title")}
       subtitle={t("hold.subtitle")}
       footer={
-        <View style={layoutStyles.row}>
+        <View style={layoutStyles.buttonRow}>
           <HoldButton
             command="pause"
             sets={liveSets.filter(({ state }) => state !== "paused")}

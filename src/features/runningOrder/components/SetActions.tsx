@@ -44,7 +44,7 @@ export function SetActions({ stage, set, hasEdits, onClose }: Props) {
     <View style={styles.section}>
       <SectionLabel>{t("setActions.title")}</SectionLabel>
       {isPending(set) && pendingSetIds.length > 1 && (
-        <View style={layoutStyles.row}>
+        <View style={layoutStyles.buttonRow}>
           <Button
             isCompact
             icon="arrow-up"
@@ -63,7 +63,7 @@ export function SetActions({ stage, set, hasEdits, onClose }: Props) {
           />
         </View>
       )}
-      <View style={layoutStyles.row}>
+      <View style={layoutStyles.buttonRow}>
         <TwoTapButton
           isCompact
           icon={isPending(set) ? "skip-next-outline" : "restore"}

@@ -70,7 +70,7 @@ export function StageOrder({ show, stage }: Props) {
           >
             {t(hasListChanged ? "draft.listChanged" : "draft.unsaved")}
           </AppText>
-          <View style={layoutStyles.row}>
+          <View style={layoutStyles.buttonRow}>
             <Button
               label={t("draft.discard")}
               onPress={() => setOrder(null)}

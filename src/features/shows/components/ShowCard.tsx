@@ -12,8 +12,11 @@ import { layoutStyles } from "../../../components/layoutStyles";
 import { SectionLabel } from "../../../components/SectionLabel";
 import { StateChip } from "../../../components/StateChip";
 import { Touchable } from "../../../components/Touchable";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useZoneLabel } from "../../../hooks/useZoneLabel";
 import type { ShowSummary } from "../../../models/protocol";
+
+const MAX_TILE_FONT_SCALE = 1.3;
 
 interface Props {
   show: ShowSummary;
@@ -34,6 +37,7 @@ export function ShowCard({
   const { t } = useTranslation("shows");
   const { colors } = useAppTheme();
   const zoneLabel = useZoneLabel(show.timeZone);
+  const isLargeText = useIsLargeText();
   const date = parseISO(show.date);
   const details = [
     format(date, date.getFullYear() === currentYear ? "EEE" : "EEE, yyyy"),
@@ -41,9 +45,10 @@ export function ShowCard({
     t("card.sets", { count: show.setCount }),
     zoneLabel,
   ];
-  // No-break spaces keep each detail on one line.
+  // No-break spaces keep each detail on one line, unless large text makes one wider than the card.
+  const space = isLargeText ? " " : "\u00a0";
   const detailsText = details
-    .flatMap((detail) => detail?.replace(/ /g, "\u00a0") ?? [])
+    .flatMap((detail) => detail?.replace(/ /g, space) ?? [])
     .join(" · ");
   const tileText = isOpen && { color: colors.onPrimaryContainer };
   return (
@@ -59,13 +64,26 @@ export function ShowCard({
             },
           ]}
         >
-          <AppText variant="headlineMedium" style={[timeTextStyle, tileText]}>
+          <AppText
+            variant="headlineMedium"
+            maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+            style={[timeTextStyle, tileText]}
+          >
             {format(date, "d")}
           </AppText>
-          <SectionLabel style={tileText}>{format(date, "MMM")}</SectionLabel>
+          <SectionLabel
+            maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+            style={tileText}
+          >
+            {format(date, "MMM")}
+          </SectionLabel>
         </View>
         <View style={styles.text}>
-          <AppText variant="titleMedium" numberOfLines={2} style={styles.name}>
+          <AppText
+            variant="titleMedium"
+            numberOfLines={isLargeText ? 4 : 2}
+            style={styles.name}
+          >
             {show.name}
           </AppText>
           <AppText tone="muted">{detailsText}</AppText>
