@@ -17,9 +17,14 @@ const (
 	// sessionRenewalInterval keeps most requests from writing to the session's row.
 	sessionRenewalInterval = time.Hour
 
+	// A locked session is being revoked or renewed already. Waiting for it could deadlock.
 	renewSessionsSQL = `
 		UPDATE sessions SET expires_at = now() + $2
-		WHERE id = ANY($1) AND revoked_at IS NULL AND expires_at > now() AND expires_at < now() + $2 - $3::interval`
+		WHERE id IN (
+			SELECT id FROM sessions
+			WHERE id = ANY($1) AND revoked_at IS NULL AND expires_at > now() AND expires_at < now() + $2 - $3::interval
+			FOR NO KEY UPDATE SKIP LOCKED
+		)`
 )
 
 // UseSession returns the session's member and renews the session. An ended
