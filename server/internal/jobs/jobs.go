@@ -5,6 +5,7 @@ package jobs
 import (
 	"context"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/robfig/cron/v3"
@@ -16,24 +17,27 @@ type Job struct {
 	Run  func(ctx context.Context) error
 }
 
-// Start runs each job every interval, and cancels a run that takes longer. The
-// returned function cancels the running jobs and waits for them.
+// Start runs each job at once and then every interval, and cancels a run that takes
+// longer. The returned function cancels the running jobs and waits for them.
 func Start(logger *slog.Logger, interval time.Duration, jobs ...Job) (stop func()) {
 	ctx, cancel := context.WithCancel(context.Background())
 	cronLogger := cron.PrintfLogger(slog.NewLogLogger(logger.Handler(), slog.LevelError))
 	scheduler := cron.New(cron.WithLogger(cronLogger), cron.WithChain(cron.Recover(cronLogger)))
+	var firstRuns sync.WaitGroup
 	for _, job := range jobs {
-		scheduler.Schedule(cron.Every(interval), cron.FuncJob(func() {
+		entryID := scheduler.Schedule(cron.Every(interval), cron.FuncJob(func() {
 			runContext, cancelRun := context.WithTimeout(ctx, interval)
 			defer cancelRun()
 			if err := job.Run(runContext); err != nil && ctx.Err() == nil {
 				logger.Error("job failed", "job", job.Name, "error", err)
 			}
 		}))
+		firstRuns.Go(scheduler.Entry(entryID).WrappedJob.Run)
 	}
 	scheduler.Start()
 	return func() {
 		cancel()
 		<-scheduler.Stop().Done()
+		firstRuns.Wait()
 	}
 }
