@@ -1069,6 +1069,9 @@ components:
           allOf:
             - { $ref: "#/components/schemas/ScreenReport" }
           nullable: true
+          description: Null until the screen reports, and in `screen.hello`.
+          # The server forwards a stored report without decoding it.
+          x-go-type: json.RawMessage
         linkKey:
           type: string
           description: The local link's 32-byte key for this screen, in hexadecimal.

@@ -2,6 +2,7 @@ package postgres
 
 import (
 	"context"
+	"encoding/json"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -20,8 +21,13 @@ var errScreenNotFound = apierror.NotFound.WithMessage("That screen is not paired
 
 func scanPairedScreen(row pgx.CollectableRow) (api.PairedScreen, error) {
 	var screen api.PairedScreen
+	// pgx would parse the JSON to fill a json.RawMessage.
+	var report []byte
 	err := row.Scan(&screen.ID, &screen.Name, &screen.Role, &screen.StageID, &screen.StageName, &screen.ShowID,
-		&screen.Link, &screen.LastSeenAt, &screen.Report, &screen.LinkKey)
+		&screen.Link, &screen.LastSeenAt, &report, &screen.LinkKey)
+	if report != nil {
+		screen.Report = new(json.RawMessage(report))
+	}
 	return screen, err
 }
 

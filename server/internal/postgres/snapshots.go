@@ -131,6 +131,8 @@ func (s *Store) GetScreenHello(ctx context.Context, screenID uuid.UUID) (api.Scr
 		return hello, apierror.NotFound
 	}
 	hello.Screen = *screen
+	// A screen has no use for its own report, which is a quarter of a typical acknowledgement.
+	hello.Screen.Report = nil
 	if rows.show == nil {
 		return hello, nil
 	}

@@ -1,6 +1,7 @@
 package realtime_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"slices"
 	"strings"
@@ -19,6 +20,13 @@ import (
 func isOnline(screen api.PairedScreen) bool  { return screen.Link == api.ScreenLinkInternet }
 func isOffline(screen api.PairedScreen) bool { return screen.Link == api.ScreenLinkOffline }
 func hasReport(screen api.PairedScreen) bool { return screen.Report != nil }
+
+func requireReport(t *testing.T, expected api.ScreenReport, screen api.PairedScreen) {
+	t.Helper()
+	var report api.ScreenReport
+	require.NoError(t, json.Unmarshal(*screen.Report, &report))
+	require.Equal(t, expected, report)
+}
 
 // createSilentScreen returns an online screen that no process has heard from since lastSeenAt.
 func (f fixture) createSilentScreen(t *testing.T, lastSeenAt instant.Instant) servertest.Screen {
@@ -104,7 +112,7 @@ func TestReportReachesAMemberOnAnotherProcess(t *testing.T) {
 
 	sockettest.Request[any](t, sockettest.Connect(t, f.StartPeer(t).URL, screen.Token), "screen.report", report)
 
-	require.Equal(t, &report, f.operator.WaitForScreenStatus(t, screen.ID, hasReport).Report)
+	requireReport(t, report, f.operator.WaitForScreenStatus(t, screen.ID, hasReport))
 }
 
 func TestMemberWhoConnectsLaterGetsTheStoredReport(t *testing.T) {
@@ -116,7 +124,16 @@ func TestMemberWhoConnectsLaterGetsTheStoredReport(t *testing.T) {
 
 	hello := sockettest.Request[api.MemberHelloAcknowledgement](t, sockettest.Connect(t, f.URL, f.member.Token), "member.hello", JSON{})
 
-	require.Equal(t, &report, hello.Screens[0].Report)
+	requireReport(t, report, hello.Screens[0])
+}
+
+func TestScreenHelloOmitsTheScreensOwnReport(t *testing.T) {
+	f := newFixture(t)
+	client, screen := f.connectScreen(t, f.mainStage)
+	sockettest.Request[any](t, client, "screen.report", sockettest.NewReport("Two minutes"))
+	f.operator.WaitForScreenStatus(t, screen.ID, hasReport)
+
+	require.Nil(t, sendHello(t, client).Screen.Report)
 }
 
 func TestReportOfALockedScreenIsWrittenOnceTheLockIsReleased(t *testing.T) {
@@ -134,7 +151,7 @@ func TestReportOfALockedScreenIsWrittenOnceTheLockIsReleased(t *testing.T) {
 	f.operator.WaitForScreenStatus(t, otherScreen.ID, hasReport)
 	require.NoError(t, tx.Rollback(t.Context()))
 
-	require.Equal(t, &report, f.operator.WaitForScreenStatus(t, lockedScreen.ID, hasReport).Report)
+	requireReport(t, report, f.operator.WaitForScreenStatus(t, lockedScreen.ID, hasReport))
 }
 
 func TestReportPastALimitIsRefusedByName(t *testing.T) {
