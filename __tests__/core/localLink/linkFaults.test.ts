@@ -97,6 +97,18 @@ test("an older queue on a slow link does not replace a newer one", async () => {
   expect(getScreenContent(monitor).cue).toBeNull();
 });
 
+test("a queue sent on a slow link before a relaunch does not replace the new launch's", async () => {
+  show.bluetooth.latencyMs = 3000;
+  show.wifi.hostsOutOfRange.add(monitor.host);
+  await sendCue("blackout");
+  show.bluetooth.hostsOutOfRange.add(monitor.host);
+  show.wifi.hostsOutOfRange.clear();
+  await operator.relaunch();
+  await sendCue("clear");
+  await advanceTime(3100);
+  expect(getScreenContent(monitor).cue).toBeNull();
+});
+
 test("a linked screen stays local after the operator's wall clock jumps", async () => {
   await advanceTime(500);
   operator.adapters.appActivity.setForeground(false);

@@ -8,7 +8,11 @@ import type { ScreenMessage } from "./messages";
 import { createSequenceFilter } from "./messageSequence";
 
 export interface LocalPresence {
-  recordMessage(screenId: string, message: ScreenMessage): void;
+  recordMessage(
+    screenId: string,
+    message: ScreenMessage,
+    linkIndex: number,
+  ): void;
   /** From now on the server's report of this screen, if it has one, is the fresher. */
   recordUnlinked(screenId: string): void;
   markSilentScreens(): void;
@@ -41,9 +45,9 @@ export function createLocalPresence({
   }
 
   return {
-    recordMessage(screenId, message) {
+    recordMessage(screenId, message, linkIndex) {
       lastHeardTimesMs.set(screenId, clock.getNowMs());
-      if (message.type === "status" && isLatest(message)) {
+      if (message.type === "status" && isLatest(screenId, message, linkIndex)) {
         updateStatus(screenId, {
           report: message.report,
           hasServerLink: message.hasServerLink,

@@ -21,10 +21,10 @@ type ClockMessage = Extract<OperatorMessage, { type: "clock" }>;
 export function createScreenReceiver({
   adapters,
   store,
-}: CoreContext): (message: OperatorMessage) => void {
+}: CoreContext): (message: OperatorMessage, linkIndex: number) => void {
   const isLatest = createSequenceFilter();
 
-  function receiveState(message: StateMessage): void {
+  function receiveState(message: StateMessage, linkIndex: number): void {
     const { confirmed } = message;
     const isOwnStage =
       confirmed !== null &&
@@ -34,7 +34,9 @@ export function createScreenReceiver({
     store.set(
       receiveLinkedStateAtom,
       isOwnStage ? mergeLinkedState(state, confirmed) : state,
-      isLatest(message) ? replaceOverlay(overlays, message) : overlays,
+      isLatest(message.overlay.deviceId, message, linkIndex)
+        ? replaceOverlay(overlays, message)
+        : overlays,
     );
   }
 
@@ -64,8 +66,8 @@ export function createScreenReceiver({
       store.set(clockOffsetAtom, { ...own, sampledAtMs });
   }
 
-  return (message) => {
-    if (message.type === "state") receiveState(message);
+  return (message, linkIndex) => {
+    if (message.type === "state") receiveState(message, linkIndex);
     if (message.type === "clock") receiveClock(message);
     if (message.type === "resync")
       store.set(operatorOverlaysAtom, (overlays) =>

@@ -9,6 +9,8 @@ import type { Channel } from "./openChannel";
 
 /** An open link to a screen, with what was last sent on it. */
 export interface ScreenLink {
+  /** The order in which this device made its connections. */
+  index: number;
   screenId: string;
   channel: Channel<OperatorMessage>;
   /** The stage that the screen says it is on. */

@@ -13,12 +13,26 @@ export function createSequenceGenerator(launchId: string): () => Sequence {
   return () => ({ launchId, sequence: sequence++ });
 }
 
-/** Returns a function that is true for a message only if it has seen no later one from that sender. */
-export function createSequenceFilter(): (message: Sequence) => boolean {
-  const lastSequences = new Map<string, number>();
-  return ({ launchId, sequence }) => {
-    const isLatest = sequence > (lastSequences.get(launchId) ?? -1);
-    if (isLatest) lastSequences.set(launchId, sequence);
+/**
+ * Returns a function that is true for a message only if it has seen no later one from `senderId`.
+ * `linkIndex` counts this device's connections. It orders two launches of a sender, because every
+ * connection of the earlier launch was made before any of the later one.
+ */
+export function createSequenceFilter(): (
+  senderId: string,
+  message: Sequence,
+  linkIndex: number,
+) => boolean {
+  const latestBySender = new Map<string, Sequence & { linkIndex: number }>();
+  return (senderId, { launchId, sequence }, linkIndex) => {
+    const latest = latestBySender.get(senderId);
+    const isLatest =
+      !latest ||
+      (launchId === latest.launchId
+        ? sequence > latest.sequence
+        : linkIndex > latest.linkIndex);
+    if (isLatest)
+      latestBySender.set(senderId, { launchId, sequence, linkIndex });
     return isLatest;
   };
 }

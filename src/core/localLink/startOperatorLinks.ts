@@ -55,8 +55,10 @@ export function startOperatorLinks(
     [...links].filter((link) => link.screenId === screenId);
   const getScreens = () => store.get(showScreensAtom);
 
+  let connectionCount = 0;
+
   function receiveMessage(link: ScreenLink, message: ScreenMessage): void {
-    presence.recordMessage(link.screenId, message);
+    presence.recordMessage(link.screenId, message, link.index);
     if (message.type === "heartbeat") {
       const { sampledAtMs } = store.get(clockOffsetAtom);
       link.channel.send({
@@ -77,6 +79,7 @@ export function startOperatorLinks(
     events: RouteEvents,
   ): () => void {
     const link: ScreenLink = {
+      index: connectionCount++,
       screenId: "",
       stageId: null,
       channel: openChannel<ScreenMessage, OperatorMessage>(connection, {

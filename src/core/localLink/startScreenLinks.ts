@@ -54,6 +54,7 @@ export function startScreenLinks(
   const listeners = new Map<LocalTransport, Promise<LocalListener>>();
   const getNextSequence = createSequenceGenerator(context.createId());
   let sentStatusJson = "";
+  let connectionCount = 0;
   let isStopped = false;
 
   const createHeartbeat = (): ScreenMessage => ({
@@ -74,6 +75,7 @@ export function startScreenLinks(
     if (isStopped) return connection.close();
     // Evicting the oldest keeps a stranger's idle connections from locking operators out.
     if (handshakes.size >= MAX_HANDSHAKE_COUNT) [...handshakes][0]?.close();
+    const linkIndex = connectionCount++;
     const channel: Channel<ScreenMessage> = openChannel<
       OperatorMessage,
       ScreenMessage
@@ -88,7 +90,7 @@ export function startScreenLinks(
         channel.send(createHeartbeat());
         channel.send(createStatus());
       },
-      onMessage: receiveMessage,
+      onMessage: (message) => receiveMessage(message, linkIndex),
       onClose() {
         handshakes.delete(channel);
         links.delete(channel);
