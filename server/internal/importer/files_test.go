@@ -162,6 +162,7 @@ func TestAnUnusableFileIsRefusedWithItsCause(t *testing.T) {
 			`There is no artist column. Headings found on line 2: "Who", "Stage", "Start". Accepted for the artist: artist, `,
 		},
 		"tables side by side":       {"Time,Act,Time,Act\n19:00,A,19:00,B", apierror.InvalidInput, `heading "Time" twice`},
+		"heading with a time zone":  {"Act,Start (UTC)\nA,19:00", apierror.InvalidInput, `"Start (UTC)" on line 1 names a time zone`},
 		"binary":                    {"\xd0\xcf\x11\xe0\x00\x00\x00\x00", apierror.InvalidInput, "not a readable CSV"},
 		"truncated workbook":        {buildLargeWorkbook(t, 1)[:500], apierror.InvalidInput, "not a readable CSV"},
 		"too many bytes":            {strings.Repeat("a", importer.MaxFileBytes+1), apierror.TooLarge, "5 MiB"},

@@ -35,6 +35,7 @@ var (
 	// A remark is bracketed text or a trailing unit, as in "Length (min)" and "duration_minutes".
 	headingRemarkPattern = regexp.MustCompile(`[(\[].*|[ _](?:in )?(?:min|mins|minutes|hours|seconds)$`)
 	headingUnitPattern   = regexp.MustCompile(`[(\[ _](h|hrs|hours|s|sec|secs|seconds)[)\]]?$`)
+	headingZonePattern   = regexp.MustCompile(`(?i)\b(?:utc|gmt)\b`)
 	headingSpaces        = strings.NewReplacer(" ", "")
 )
 
@@ -162,6 +163,12 @@ func (h header) validate() error {
 	if len(missingColumns) > 0 {
 		return apierror.InvalidInput.WithMessage("There is no %s column. Headings found on line %d: %s. %s",
 			strings.Join(missingColumns, " or "), h.lineNumber, quoteValues(h.cells), strings.Join(hints, " "))
+	}
+	for _, heading := range h.listCells([]record{h.record}, startColumn, endColumn) {
+		if headingZonePattern.MatchString(heading) {
+			return apierror.InvalidInput.WithMessage("The heading %s on line %d names a time zone, but times are read in the show's own. "+
+				"Write local times, or times such as 2027-07-17T19:45Z, and remove the zone from the heading.", quoteValue(heading), h.lineNumber)
+		}
 	}
 	if h.repeatedHeading != "" {
 		return apierror.InvalidInput.WithMessage("Line %d has the heading %s twice. Put all sets in one table, one set a row.",
