@@ -86,6 +86,7 @@ export function TextField({
       {trailingText ? (
         <AppText
           variant="bodySmall"
+          maxFontSizeMultiplier={1.3}
           tone={isTooLong ? "overrun" : "muted"}
           style={inputProps.multiline ? styles.cornerText : styles.trailingText}
         >

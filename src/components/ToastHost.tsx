@@ -128,8 +128,8 @@ const styles = StyleSheet.create({
   message: {
     flexBasis: 168,
     flexGrow: 1,
+    marginVertical: spacing.sm,
     paddingStart: spacing.base,
-    paddingVertical: spacing.sm,
   },
   buttons: { flexDirection: "row" },
   action: {
