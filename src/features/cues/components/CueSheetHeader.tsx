@@ -10,6 +10,7 @@ import { StatusLine } from "../../../components/StatusLine";
 import { connectionAtom } from "../../../core/state/connection";
 import { pairedScreensAtom } from "../../../core/state/screens";
 import { drawnStateAtom } from "../../../core/state/show";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useIsShortWindow } from "../../../hooks/useIsShortWindow";
 import { useReceiptCue } from "../../../hooks/useReceipt";
 import { getDisplayContent, getStageCue } from "../../../models/displayContent";
@@ -18,8 +19,11 @@ import { getStageMonitors, isScreenReachable } from "../../../models/receipts";
 
 /** The width of the receipt, the Close button and the paddings. */
 const RESERVED_WIDTH = 232;
-const MIN_PREVIEW_WIDTH = 120;
+const SHORT_WINDOW_PREVIEW_WIDTH = 120;
+const LARGE_TEXT_PREVIEW_WIDTH = 72;
 const MAX_PREVIEW_WIDTH = 192;
+/** Holds the title and the longest receipt, so that a receipt moves no control. */
+const TEXT_HEIGHT = 88;
 
 interface Props {
   stage: Stage;
@@ -29,7 +33,7 @@ interface Props {
 
 export function CueSheetHeader({ stage, latestCue }: Props) {
   const { t } = useTranslation("cues");
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const state = useAtomValue(drawnStateAtom);
   const isOnline = useAtomValue(connectionAtom) === "online";
   const monitors = getStageMonitors(useAtomValue(pairedScreensAtom), stage.id);
@@ -38,15 +42,23 @@ export function CueSheetHeader({ stage, latestCue }: Props) {
   );
   const previewMonitor = reachableMonitors[0] ?? monitors[0];
   const isShortWindow = useIsShortWindow();
-  const previewWidth = isShortWindow
-    ? MIN_PREVIEW_WIDTH
-    : Math.min(width - RESERVED_WIDTH, MAX_PREVIEW_WIDTH);
+  const isLargeText = useIsLargeText();
+  const previewWidth = Math.min(
+    width - RESERVED_WIDTH,
+    isShortWindow ? SHORT_WINDOW_PREVIEW_WIDTH : MAX_PREVIEW_WIDTH,
+    isLargeText ? LARGE_TEXT_PREVIEW_WIDTH : Infinity,
+  );
   const receiptCue = useReceiptCue(latestCue, getStageCue(stage));
   const isEveryMonitorOnline =
     monitors.length > 0 && reachableMonitors.length === monitors.length;
 
   return (
-    <View style={[styles.header, !isShortWindow && styles.tallHeader]}>
+    <View
+      style={[
+        styles.header,
+        !isShortWindow && { minHeight: TEXT_HEIGHT * fontScale },
+      ]}
+    >
       {/* Dimmed unless it is a reachable monitor's own report. */}
       <View style={!reachableMonitors[0]?.report && styles.unconfirmed}>
         <DisplayPreview
@@ -91,8 +103,6 @@ export function CueSheetHeader({ stage, latestCue }: Props) {
 
 const styles = StyleSheet.create({
   header: { alignItems: "center", flexDirection: "row", gap: spacing.md },
-  // Holds the title and the longest receipt, so that a receipt moves no control.
-  tallHeader: { minHeight: 88 },
   unconfirmed: { opacity: 0.5 },
   titles: { flex: 1 },
 });

@@ -56,7 +56,7 @@ export function HelpButton({ fontSize, onConfirm }: Props) {
             : { borderColor: colors.outlineVariant },
           {
             gap: fontSize * 0.35,
-            minHeight: Math.max(sizes.touchTarget * 0.8, fontSize * 2.1),
+            minHeight: Math.max(sizes.touchTarget, fontSize * 2.1),
             minWidth: fontSize * 8.6,
             paddingHorizontal: fontSize * 0.7,
           },

@@ -10,6 +10,7 @@ import { layoutStyles } from "../../../components/layoutStyles";
 import { StateChip } from "../../../components/StateChip";
 import type { Tone } from "../../../components/tone";
 import { useElapsedText } from "../../../hooks/useElapsedText";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useSendAction } from "../../../hooks/useSendAction";
 import type { HelpRequest, HelpRequestState } from "../../../models/protocol";
 
@@ -27,6 +28,8 @@ interface Props {
 export function HelpRequestCard({ request }: Props) {
   const { t } = useTranslation("help");
   const sendAction = useSendAction();
+  const isLargeText = useIsLargeText();
+  const actionStyle = [styles.action, !isLargeText && layoutStyles.fill];
   const elapsed = useElapsedText(request.createdAt);
   const { id, state, reason, stageName, screenName, artist } = request;
   const [icon, tone] = STATE_STYLES[state];
@@ -48,9 +51,9 @@ export function HelpRequestCard({ request }: Props) {
         <AppText variant="bodyLarge">{`${stageName} · ${screenName}`}</AppText>
         {artist ? <AppText tone="muted">{artist}</AppText> : null}
       </View>
-      {/* Resolve keeps its half of the row, so that a double tap on Acknowledge cannot land on it. */}
-      <View style={layoutStyles.row}>
-        <View style={styles.action}>
+      {/* Resolve keeps its position, so that a double tap on Acknowledge cannot land on it. */}
+      <View style={isLargeText ? styles.stackedActions : layoutStyles.row}>
+        <View style={actionStyle}>
           {state === "open" ? (
             <Button
               variant="primary"
@@ -63,7 +66,7 @@ export function HelpRequestCard({ request }: Props) {
             </AppText>
           )}
         </View>
-        <View style={styles.action}>
+        <View style={actionStyle}>
           {state !== "resolved" && (
             <Button
               label={t("resolve")}
@@ -79,5 +82,6 @@ export function HelpRequestCard({ request }: Props) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   elapsed: { flex: 1, textAlign: "right" },
-  action: { flex: 1, justifyContent: "center", minHeight: sizes.control },
+  stackedActions: { gap: spacing.sm },
+  action: { justifyContent: "center", minHeight: sizes.control },
 });

@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { FlatList, useWindowDimensions } from "react-native";
+import { FlatList } from "react-native";
 
 import { EmptyState } from "../../../components/EmptyState";
 import {
@@ -15,14 +15,12 @@ import { connectionAtom } from "../../../core/state/connection";
 import type { KnownScreen } from "../../../core/state/screens";
 import { showAtom } from "../../../core/state/show";
 import { useCardGrid } from "../../../hooks/useCardGrid";
+import { useIsLargeText } from "../../../hooks/useIsLargeText";
 import { useIsShortWindow } from "../../../hooks/useIsShortWindow";
 import { useShows } from "../../../hooks/useShows";
 import type { TabScreenProps } from "../../../navigation/types";
 import { PairedScreenCard } from "../components/PairedScreenCard";
 import { onlineScreenCountAtom, sortedScreensAtom } from "../screenListAtoms";
-
-/** Larger text does not fit beside a preview. */
-const MAX_ROW_CARD_FONT_SCALE = 1.3;
 
 export function PairedScreensScreen({ navigation }: TabScreenProps<"Screens">) {
   const { t } = useTranslation("pairedScreens");
@@ -32,9 +30,9 @@ export function PairedScreensScreen({ navigation }: TabScreenProps<"Screens">) {
   const screens = useAtomValue(sortedScreensAtom);
   const onlineCount = useAtomValue(onlineScreenCountAtom);
   const { cardWidth, columnCount, listProps } = useCardGrid(screens.length);
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isTabletGrid = !useIsShortWindow() && columnCount > 1;
-  const isStacked = isTabletGrid || fontScale > MAX_ROW_CARD_FONT_SCALE;
+  const isStacked = isTabletGrid || isLargeText;
   const pairAction = {
     label: t("pair.title"),
     icon: "plus",

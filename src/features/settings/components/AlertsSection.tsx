@@ -1,13 +1,12 @@
 import { useTranslation } from "react-i18next";
 
-import { ListRow } from "../../../components/ListRow";
 import { useLockScreenAvailability } from "../../../hooks/useLockScreenAvailability";
 import { useNotificationPermission } from "../../../hooks/useNotificationPermission";
 import { AllowButton } from "./AllowButton";
 import { PermissionRemedy } from "./PermissionRemedy";
 import { PermissionRow } from "./PermissionRow";
 import { SettingsSection } from "./SettingsSection";
-import { StatusText } from "./StatusText";
+import { StatusRow } from "./StatusRow";
 
 export function AlertsSection() {
   const { t } = useTranslation("settings");
@@ -30,16 +29,14 @@ export function AlertsSection() {
       {status === "denied" && (
         <PermissionRemedy warning={t("notifications.deniedWarning")} />
       )}
-      <ListRow
+      <StatusRow
         icon="cellphone-lock"
         title={t("lockScreen.title")}
         description={t("lockScreen.description")}
-        trailing={
-          <StatusText
-            label={t(lockScreen.isEnabled ? "lockScreen.on" : "lockScreen.off")}
-            needsAttention={!lockScreen.isEnabled}
-          />
-        }
+        statusLabel={t(
+          lockScreen.isEnabled ? "lockScreen.on" : "lockScreen.off",
+        )}
+        needsAttention={!lockScreen.isEnabled}
       />
       {!lockScreen.isEnabled && (
         <PermissionRemedy warning={lockScreen.disabledMessage} />

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import type { IconName } from "../../../components/Icon";
-import { ListRow } from "../../../components/ListRow";
 import type { PermissionStatus } from "../../../core/adapters/Notifications";
-import { StatusText } from "./StatusText";
+import { StatusRow } from "./StatusRow";
 
 interface Props {
   title: string;
@@ -15,16 +14,10 @@ interface Props {
 export function PermissionRow({ status, ...rowProps }: Props) {
   const { t } = useTranslation("settings");
   return (
-    <ListRow
+    <StatusRow
       {...rowProps}
-      trailing={
-        status && (
-          <StatusText
-            label={t(`permission.${status}`)}
-            needsAttention={status === "denied"}
-          />
-        )
-      }
+      statusLabel={status && t(`permission.${status}`)}
+      needsAttention={status === "denied"}
     />
   );
 }
