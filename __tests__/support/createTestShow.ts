@@ -1,7 +1,8 @@
 import { ownScreenAtom } from "../../src/core/state/session";
 import { drawnStateAtom, stagesAtom } from "../../src/core/state/show";
 import { getDisplayContent } from "../../src/models/displayContent";
-import type { PairedScreen } from "../../src/models/protocol";
+import type { PairedScreen, SetCommand } from "../../src/models/protocol";
+import { createSetDraft } from "../../src/models/setDrafts";
 import {
   buildScreen,
   buildSet,
@@ -16,11 +17,25 @@ import { createFakeServer } from "./createFakeServer";
 import { createFakeVenue } from "./createFakeVenue";
 import { createTestDevice, type TestDevice } from "./createTestDevice";
 
+/** The longest reconnection backoff. */
+export const RECONNECT_MS = 3000;
+
 export const advanceTime = (durationMs = 0) =>
   jest.advanceTimersByTimeAsync(durationMs);
 
 export function getDrawnSet(device: TestDevice, setIndex = 0) {
   return device.read(stagesAtom)[0]!.sets[setIndex]!;
+}
+
+export function sendSetCommand(
+  device: TestDevice,
+  command: SetCommand["command"],
+  fields = {},
+  setIndex = 0,
+) {
+  return device.services.sync.sendAction(
+    createSetDraft(getDrawnSet(device, setIndex), command, fields),
+  );
 }
 
 export function getScreenContent(device: TestDevice) {
@@ -81,6 +96,10 @@ export function createTestShow() {
     otherStage,
     getServerSet: (setIndex = 0) =>
       server.getState(SHOW_ID).stages[0]!.sets[setIndex]!,
+    moveOutOfRange({ host }: { host: string }) {
+      wifi.hostsOutOfRange.add(host);
+      bluetooth.hostsOutOfRange.add(host);
+    },
     async openOperator(
       name = MEMBER.displayName,
       prepare?: (device: TestDevice) => void,

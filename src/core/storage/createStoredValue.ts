@@ -8,6 +8,8 @@ const FORMAT_VERSION = 1;
 export interface StoredValue<Value> {
   /** Resolves to undefined when nothing readable is stored. It never rejects, so a launch always finishes. */
   read(): Promise<Value | undefined>;
+  /** Like `read`, but rejects when the storage fails, since the value may still be there. */
+  readOrReject(): Promise<Value | undefined>;
   /** Writes happen in call order. One that a later call supersedes before it starts is skipped. */
   write(value: Value): Promise<void>;
   remove(): Promise<void>;
@@ -37,19 +39,26 @@ export function createStoredValue<Value>(
     return lastOperation;
   }
 
+  function logReadError(error: unknown): undefined {
+    logError(`Reading the stored value "${key}"`, error);
+    return undefined;
+  }
+
+  async function readOrReject(): Promise<Value | undefined> {
+    const json = await storage.read(key);
+    if (json === null) return undefined;
+    try {
+      return z
+        .object({ version: z.literal(FORMAT_VERSION), value: schema })
+        .parse(JSON.parse(json)).value;
+    } catch (error) {
+      return logReadError(error);
+    }
+  }
+
   return {
-    async read() {
-      try {
-        const json = await storage.read(key);
-        if (json === null) return undefined;
-        return z
-          .object({ version: z.literal(FORMAT_VERSION), value: schema })
-          .parse(JSON.parse(json)).value;
-      } catch (error) {
-        logError(`Reading the stored value "${key}"`, error);
-        return undefined;
-      }
-    },
+    read: () => readOrReject().catch(logReadError),
+    readOrReject,
     write: (value) =>
       schedule(() =>
         storage.write(key, JSON.stringify({ version: FORMAT_VERSION, value })),

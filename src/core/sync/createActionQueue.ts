@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import type { Action } from "../../models/Action";
 import { applyAction } from "../../models/applyAction";
 import { reissueAction } from "../../models/createAction";
@@ -8,9 +6,9 @@ import {
   getOldRaiseIds,
 } from "../../models/pendingActions";
 import type { ActionError } from "../../models/protocol";
-import { actionSchema } from "../../models/schemas";
 import type { ShowState } from "../../models/ShowState";
 import type { CoreContext } from "../CoreContext";
+import { logError } from "../logError";
 import {
   EMPTY_QUEUE,
   oldRaiseIdsAtom,
@@ -18,29 +16,11 @@ import {
   type QueueState,
 } from "../state/queue";
 import { drawnStateAtom } from "../state/show";
-import { createStoredValue } from "../storage/createStoredValue";
-
-const queueSchema: z.ZodType<QueueState> = z.object({
-  pendingActions: z.array(actionSchema),
-  droppedNotices: z.array(
-    z.object({
-      id: z.string(),
-      error: z.enum([
-        "stale",
-        "invalid_state",
-        "invalid_input",
-        "forbidden",
-        "not_found",
-        "rate_limited",
-        "unavailable",
-      ]),
-      actions: z.array(actionSchema),
-    }),
-  ),
-});
+import { createStoredQueue } from "../storage/createStoredQueue";
 
 /** Every method is one storage write, and changes `queueAtom` only after that write. */
 export interface ActionQueue {
+  /** Loads the stored queue, unless it is loaded. After a failure, every update tries again before it writes. */
   restore(): Promise<void>;
   erase(): Promise<void>;
   /** Builds an action from the drawn state, and queues it unless the rules refuse it. */
@@ -61,34 +41,52 @@ export function createActionQueue({
   clock,
   createId,
 }: CoreContext): ActionQueue {
-  const storedQueue = createStoredValue(adapters.storage, "queue", queueSchema);
-  let lastUpdate: Promise<void> = Promise.resolve();
+  const storedQueue = createStoredQueue(adapters.storage);
+  let lastOperation: Promise<void> = Promise.resolve();
+  let isLoaded = false;
+
+  function runInOrder(operation: () => Promise<void>): Promise<void> {
+    lastOperation = lastOperation.then(operation, operation);
+    return lastOperation;
+  }
+
+  async function loadQueue(): Promise<void> {
+    if (isLoaded) return;
+    const queue = (await storedQueue.readOrReject()) ?? EMPTY_QUEUE;
+    isLoaded = true;
+    store.set(
+      oldRaiseIdsAtom,
+      getOldRaiseIds(queue.pendingActions, clock.getNowMs()),
+    );
+    store.set(queueAtom, queue);
+  }
 
   function updateQueue(
     getNextQueue: (queue: QueueState) => QueueState,
   ): Promise<void> {
-    async function applyUpdate(): Promise<void> {
+    return runInOrder(async () => {
+      // A write before a successful read would overwrite the stored actions.
+      await loadQueue();
       const queue = store.get(queueAtom);
       const nextQueue = getNextQueue(queue);
       if (nextQueue === queue) return;
       await storedQueue.write(nextQueue);
       store.set(queueAtom, nextQueue);
-    }
-    lastUpdate = lastUpdate.then(applyUpdate, applyUpdate);
-    return lastUpdate;
+    });
   }
 
   return {
-    async restore() {
-      const queue = (await storedQueue.read()) ?? EMPTY_QUEUE;
-      store.set(
-        oldRaiseIdsAtom,
-        getOldRaiseIds(queue.pendingActions, clock.getNowMs()),
-      );
-      store.set(queueAtom, queue);
-    },
+    restore: () =>
+      runInOrder(loadQueue).catch((error: unknown) =>
+        logError("Reading the queue", error),
+      ),
 
-    erase: () => updateQueue(() => ({ ...EMPTY_QUEUE })),
+    erase: () =>
+      runInOrder(async () => {
+        await storedQueue.write(EMPTY_QUEUE);
+        isLoaded = true;
+        store.set(queueAtom, EMPTY_QUEUE);
+      }),
 
     async enqueue(buildAction) {
       let error: ActionError | null = null;

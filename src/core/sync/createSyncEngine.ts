@@ -63,6 +63,8 @@ export function createSyncEngine(
   const connection = createServerConnection(context, {
     async onReady() {
       await synchronizeClock();
+      // Repeats the launch's read if that failed.
+      await queue.restore();
       await confirmedState.refresh();
     },
     onEvent: confirmedState.receiveEvent,
