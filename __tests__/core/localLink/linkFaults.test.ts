@@ -8,28 +8,23 @@ import { createMoveDraft } from "../../../src/models/orderDrafts";
 import type { CueKind } from "../../../src/models/protocol";
 import { createSetDraft } from "../../../src/models/setDrafts";
 import { buildScreen, getInstant, SHOW_ID } from "../../support/builders";
-import type { TestDevice } from "../../support/createTestDevice";
 import {
-  advanceTime,
-  createTestShow,
-  getScreenContent,
-} from "../../support/createTestShow";
+  createLinkedShow,
+  cutUplinks,
+  DELIVERY_MS,
+  LINK_SETUP_MS,
+  type LinkedShow,
+} from "../../support/createLinkedShow";
+import { advanceTime, getScreenContent } from "../../support/createTestShow";
+import { RAISE_DRAFT } from "../../support/emergencyDrafts";
 
-const LINK_SETUP_MS = 3000;
-const DELIVERY_MS = 20;
-
-let show: ReturnType<typeof createTestShow>;
-let operator: TestDevice & { host: string };
-let monitor: TestDevice & { host: string };
+let show: LinkedShow["show"];
+let operator: LinkedShow["operator"];
+let monitor: LinkedShow["monitor"];
 
 beforeEach(async () => {
-  jest.spyOn(console, "warn").mockImplementation(() => {});
-  show = createTestShow();
-  monitor = await show.openScreen();
-  operator = await show.openOperator();
-  await advanceTime(LINK_SETUP_MS);
-  operator.uplink.cut();
-  monitor.uplink.cut();
+  ({ show, operator, monitor } = await createLinkedShow());
+  cutUplinks(operator, monitor);
 });
 
 async function sendCue(kind: CueKind) {
@@ -43,8 +38,7 @@ async function sendCue(kind: CueKind) {
 /** The screen keeps the overlay that it has, while both devices return to the server. */
 async function reconnectOutOfRange() {
   await advanceTime(DELIVERY_MS);
-  show.wifi.hostsOutOfRange.add(operator.host);
-  show.bluetooth.hostsOutOfRange.add(operator.host);
+  show.moveOutOfRange(operator);
   operator.uplink.restore();
   await advanceTime(LINK_SETUP_MS);
   monitor.uplink.restore();
@@ -189,15 +183,7 @@ test("a snapshot in transit does not remove an emergency that the link has deliv
   await advanceTime(LINK_SETUP_MS * 2);
   monitor.services.sync.refresh();
   await advanceTime(250);
-  show.server.sendAction({
-    name: "emergency.raise",
-    payload: {
-      showId: SHOW_ID,
-      emergencyId: "lightning",
-      stageId: null,
-      text: "Stop",
-    },
-  });
+  show.server.sendAction(RAISE_DRAFT);
   await advanceTime(170);
   expect(getScreenContent(monitor).emergencies).toHaveLength(1);
 });

@@ -12,22 +12,10 @@ import {
   advanceTime,
   createTestShow,
   getDrawnSet,
+  RECONNECT_MS,
+  sendSetCommand,
 } from "../../support/createTestShow";
-
-const RECONNECT_MS = 3000;
-const RAISE = {
-  name: "emergency.raise",
-  payload: {
-    showId: SHOW_ID,
-    emergencyId: "lightning",
-    stageId: null,
-    text: "Stop",
-  },
-} as const;
-const CLEAR = {
-  name: "emergency.clear",
-  payload: { showId: SHOW_ID, emergencyId: "lightning" },
-} as const;
+import { CLEAR_DRAFT, RAISE_DRAFT } from "../../support/emergencyDrafts";
 
 let show: ReturnType<typeof createTestShow>;
 let operator: TestDevice;
@@ -36,16 +24,6 @@ beforeEach(async () => {
   show = createTestShow();
   operator = await show.openOperator();
 });
-
-function sendCommand(
-  command: SetCommand["command"],
-  fields = {},
-  setIndex = 0,
-) {
-  return operator.services.sync.sendAction(
-    createSetDraft(getDrawnSet(operator, setIndex), command, fields),
-  );
-}
 
 async function reconnect() {
   operator.uplink.restore();
@@ -61,7 +39,7 @@ function editAsAnotherOperator() {
 }
 
 test("an action reaches the server and leaves the queue", async () => {
-  await sendCommand("start");
+  await sendSetCommand(operator, "start");
   await advanceTime();
   expect(show.getServerSet().state).toBe("running");
   expect(operator.read(pendingActionsAtom)).toEqual([]);
@@ -69,7 +47,7 @@ test("an action reaches the server and leaves the queue", async () => {
 
 test("an offline action is drawn at once", async () => {
   operator.uplink.cut();
-  await sendCommand("start");
+  await sendSetCommand(operator, "start");
   expect(getDrawnSet(operator).state).toBe("running");
 });
 
@@ -77,18 +55,18 @@ test("an action that cannot be stored is refused and not drawn", async () => {
   jest.spyOn(console, "warn").mockImplementationOnce(() => {});
   operator.adapters.storage.write = () =>
     Promise.reject(new Error("disk full"));
-  expect(await sendCommand("start")).toBe("unavailable");
+  expect(await sendSetCommand(operator, "start")).toBe("unavailable");
   expect(getDrawnSet(operator).state).toBe("pending");
 });
 
 test("an action that the rules refuse is not queued", async () => {
-  expect(await sendCommand("pause")).toBe("invalid_state");
+  expect(await sendSetCommand(operator, "pause")).toBe("invalid_state");
   expect(operator.read(pendingActionsAtom)).toEqual([]);
 });
 
 test("an offline action counts from when it was issued", async () => {
   operator.uplink.cut();
-  await sendCommand("start");
+  await sendSetCommand(operator, "start");
   await advanceTime(600_000);
   await reconnect();
   expect(show.getServerSet().startedAt).toBe(getInstant("20:00"));
@@ -96,10 +74,10 @@ test("an offline action counts from when it was issued", async () => {
 
 test("queued actions chain their versions", async () => {
   operator.uplink.cut();
-  await sendCommand("start");
-  await sendCommand("pause");
+  await sendSetCommand(operator, "start");
+  await sendSetCommand(operator, "pause");
   await advanceTime(5000);
-  await sendCommand("resume");
+  await sendSetCommand(operator, "resume");
   await reconnect();
   expect(show.getServerSet()).toMatchObject({
     state: "running",
@@ -109,10 +87,10 @@ test("queued actions chain their versions", async () => {
 });
 
 test("an action whose acknowledgement is lost applies once", async () => {
-  await sendCommand("start");
+  await sendSetCommand(operator, "start");
   await advanceTime();
   operator.uplink.losesAcknowledgements = true;
-  await sendCommand("extend", { seconds: 60 });
+  await sendSetCommand(operator, "extend", { seconds: 60 });
   await advanceTime(4000);
   operator.uplink.losesAcknowledgements = false;
   await advanceTime(10_000);
@@ -122,13 +100,13 @@ test("an action whose acknowledgement is lost applies once", async () => {
 
 test("a relaunch with no network opens the last show with its queue", async () => {
   operator.uplink.cut();
-  await sendCommand("start");
+  await sendSetCommand(operator, "start");
   await operator.relaunch();
   expect(getDrawnSet(operator).state).toBe("running");
 });
 
 test("a relaunch with no network keeps an acknowledged action", async () => {
-  await sendCommand("start");
+  await sendSetCommand(operator, "start");
   await advanceTime();
   operator.uplink.cut();
   await operator.relaunch();
@@ -137,10 +115,12 @@ test("a relaunch with no network keeps an acknowledged action", async () => {
 
 test("a stale action takes its dependents with it, transitively, in one notice", async () => {
   operator.uplink.cut();
-  await sendCommand("start");
-  await sendCommand("changeover", { nextSetId: getDrawnSet(operator, 1).id });
-  await sendCommand("pause", {}, 1);
-  await sendCommand("skip", {}, 2);
+  await sendSetCommand(operator, "start");
+  await sendSetCommand(operator, "changeover", {
+    nextSetId: getDrawnSet(operator, 1).id,
+  });
+  await sendSetCommand(operator, "pause", {}, 1);
+  await sendSetCommand(operator, "skip", {}, 2);
   editAsAnotherOperator();
   await reconnect();
   const commands = operator
@@ -154,7 +134,7 @@ test("a stale action takes its dependents with it, transitively, in one notice",
 
 test("applying a dropped start again keeps its original time", async () => {
   operator.uplink.cut();
-  await sendCommand("start");
+  await sendSetCommand(operator, "start");
   editAsAnotherOperator();
   await reconnect();
   await operator.services.sync.applyDroppedAgain(
@@ -170,7 +150,7 @@ test("applying a dropped start again keeps its original time", async () => {
 
 test("a dropped action that still cannot apply stays in its notice", async () => {
   operator.uplink.cut();
-  await sendCommand("start");
+  await sendSetCommand(operator, "start");
   show.server.sendAction(createSetDraft(show.getServerSet(), "skip"));
   await reconnect();
   await operator.services.sync.applyDroppedAgain(
@@ -200,8 +180,8 @@ test("a queued raise whose clear is queued too never shows on another device", a
     seenEmergencies.push(...colleague.read(emergenciesAtom)),
   );
   operator.uplink.cut();
-  await operator.services.sync.sendAction(RAISE);
-  await operator.services.sync.sendAction(CLEAR);
+  await operator.services.sync.sendAction(RAISE_DRAFT);
+  await operator.services.sync.sendAction(CLEAR_DRAFT);
   await reconnect();
   expect(seenEmergencies).toEqual([]);
   expect(show.server.getState(SHOW_ID).clearedEmergencyIds).toEqual([
@@ -212,7 +192,7 @@ test("a queued raise whose clear is queued too never shows on another device", a
 describe("a queued raise older than 15 minutes at launch", () => {
   beforeEach(async () => {
     operator.uplink.cut();
-    await operator.services.sync.sendAction(RAISE);
+    await operator.services.sync.sendAction(RAISE_DRAFT);
     await operator.relaunch(16 * 60_000);
     await reconnect();
   });
@@ -223,7 +203,7 @@ describe("a queued raise older than 15 minutes at launch", () => {
   });
 
   test("does not block later actions", async () => {
-    await sendCommand("start");
+    await sendSetCommand(operator, "start");
     await advanceTime();
     expect(show.getServerSet().state).toBe("running");
   });
@@ -237,7 +217,7 @@ describe("a queued raise older than 15 minutes at launch", () => {
   });
 
   test("leaves the queue once cleared", async () => {
-    await operator.services.sync.sendAction(CLEAR);
+    await operator.services.sync.sendAction(CLEAR_DRAFT);
     await advanceTime();
     expect(operator.read(pendingActionsAtom)).toEqual([]);
     expect(show.server.getState(SHOW_ID).emergencies).toEqual([]);
@@ -248,7 +228,7 @@ test("a queue is never sent as another member", async () => {
   const email = "theo@northlight.example";
   show.server.members.push({ ...MEMBER, id: "theo", email });
   operator.uplink.cut();
-  await sendCommand("start");
+  await sendSetCommand(operator, "start");
   operator.uplink.restore();
   await operator.services.session.signIn(email, "000000");
   await advanceTime(RECONNECT_MS);

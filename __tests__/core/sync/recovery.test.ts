@@ -6,15 +6,14 @@ import {
 import { sessionAtom } from "../../../src/core/state/session";
 import { emergenciesAtom } from "../../../src/core/state/show";
 import { createSetDraft } from "../../../src/models/setDrafts";
-import { SHOW_ID } from "../../support/builders";
 import type { TestDevice } from "../../support/createTestDevice";
 import {
   advanceTime,
   createTestShow,
   getDrawnSet,
+  RECONNECT_MS,
 } from "../../support/createTestShow";
-
-const RECONNECT_MS = 3000;
+import { CLEAR_DRAFT, RAISE_DRAFT } from "../../support/emergencyDrafts";
 
 let show: ReturnType<typeof createTestShow>;
 let operator: TestDevice;
@@ -68,16 +67,12 @@ test("a storage failure after an acknowledgement keeps the connection", async ()
 });
 
 test("a repeated acknowledgement does not restore a cleared emergency of another show", async () => {
-  const payload = { showId: SHOW_ID, emergencyId: "lightning" };
   operator.uplink.losesAcknowledgements = true;
-  await operator.services.sync.sendAction({
-    name: "emergency.raise",
-    payload: { ...payload, stageId: null, text: "Stop" },
-  });
+  await operator.services.sync.sendAction(RAISE_DRAFT);
   await advanceTime();
   operator.uplink.cut();
   operator.services.sync.openShow(null);
-  show.server.sendAction({ name: "emergency.clear", payload });
+  show.server.sendAction(CLEAR_DRAFT);
   operator.uplink.losesAcknowledgements = false;
   operator.uplink.restore();
   await advanceTime(RECONNECT_MS);

@@ -5,21 +5,10 @@ import {
   SHOW_ID,
 } from "../../support/builders";
 import { pressTwice } from "../../support/controlSteps";
+import { RAISE_DRAFT } from "../../support/emergencyDrafts";
 import { renderApp } from "../../support/renderApp";
 
-const raise = buildAction(
-  buildState(),
-  {
-    name: "emergency.raise",
-    payload: {
-      showId: SHOW_ID,
-      emergencyId: "lightning",
-      stageId: null,
-      text: "Stop",
-    },
-  },
-  "19:40",
-);
+const raise = buildAction(buildState(), RAISE_DRAFT, "19:40");
 
 test.each([
   ["Send", { emergencies: [{ id: "lightning" }] }],

@@ -1,18 +1,9 @@
 import { toastAtom } from "../../../src/atoms/toastAtom";
 import { startTeamAlerts } from "../../../src/features/alerts/startTeamAlerts";
-import { buildScreen, MEMBER, SHOW_ID } from "../../support/builders";
+import { buildScreen, MEMBER } from "../../support/builders";
 import type { TestDevice } from "../../support/createTestDevice";
 import { advanceTime, createTestShow } from "../../support/createTestShow";
-
-const RAISE = {
-  name: "emergency.raise",
-  payload: {
-    showId: SHOW_ID,
-    emergencyId: "lightning",
-    stageId: null,
-    text: "Stop",
-  },
-} as const;
+import { RAISE_DRAFT } from "../../support/emergencyDrafts";
 
 let show: ReturnType<typeof createTestShow>;
 let operator: TestDevice;
@@ -67,7 +58,7 @@ test("a colleague's Acknowledge withdraws the notification", async () => {
 });
 
 test("a colleague's emergency is announced", async () => {
-  show.server.sendAction(RAISE);
+  show.server.sendAction(RAISE_DRAFT);
   await advanceTime();
   expect(operator.adapters.notifications.shown).toMatchObject([
     { title: "Emergency: All stages" },
@@ -75,7 +66,7 @@ test("a colleague's emergency is announced", async () => {
 });
 
 test("an operator's own emergency is not announced to them", async () => {
-  await operator.services.sync.sendAction(RAISE);
+  await operator.services.sync.sendAction(RAISE_DRAFT);
   await advanceTime();
   expect(operator.adapters.notifications.shown).toEqual([]);
 });
