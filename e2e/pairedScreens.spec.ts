@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { getButton, getField, openTab, tapTwice } from "./support/controlSteps";
 import { expect, test } from "./support/fixtures";
+import { pairMonitor } from "./support/pairingSteps";
 
 const getScreenCard = (page: Page, name = "Wedge monitor") =>
   page.getByRole("button", { name });
@@ -15,16 +16,7 @@ test("a pair code turns into a confirmation when a second device enters it", asy
   await api.createSet(stageId, { artist: "Velvet Arcade" });
   const { page } = await openOperator({ showId });
   const guest = await openGuest();
-  await openTab(page, "Screens");
-  await getButton(page, "Pair screen").click();
-  await getField(page, "Name").fill("Drum riser");
-  await getButton(page, "Get code").click();
-  const code = await page
-    .getByRole("status", { name: /Pair code/ })
-    .innerText();
-
-  await getButton(guest.page, "Use this device as a screen").click();
-  await getField(guest.page, "Pair code").fill(code);
+  await pairMonitor(page, guest.page, "Drum riser");
 
   await expect(page.getByText("Drum riser is paired")).toBeVisible();
   await expect(guest.page.getByText("Velvet Arcade")).toBeVisible();

@@ -9,6 +9,7 @@ import {
 } from "./support/controlSteps";
 import { expect, test } from "./support/fixtures";
 import { getSetRows } from "./support/orderSteps";
+import { pairMonitor } from "./support/pairingSteps";
 import { getCodeField, openCodeStep } from "./support/signInSteps";
 
 const STAGE_NAMES = ["Main Stage", "Forest Tent", "Harbour Stage"];
@@ -29,20 +30,6 @@ async function addSet(page: Page, artist: string, minutes: number) {
   await getField(page, "Duration").fill(String(minutes));
   await tapTwice(page, "Save");
   await expect(getSetRows(page).last()).toContainText(artist);
-}
-
-async function pairMonitor(page: Page, monitorPage: Page) {
-  await openTab(page, "Screens");
-  await getButton(page, "Pair screen").click();
-  await getField(page, "Name").fill("Drum riser");
-  await getButton(page, "Get code").click();
-  const code = await page
-    .getByRole("status", { name: /Pair code/ })
-    .innerText();
-  await getButton(monitorPage, "Use this device as a screen").click();
-  await getField(monitorPage, "Pair code").pressSequentially(code);
-  await expect(page.getByText("Drum riser is paired")).toBeVisible();
-  await getButton(page, "Done").click();
 }
 
 test("a stage manager runs a show from sign-in to the last changeover, through the UI alone", async ({
@@ -73,7 +60,8 @@ test("a stage manager runs a show from sign-in to the last changeover, through t
   });
 
   await test.step("pair a monitor", async () => {
-    await pairMonitor(page, monitor);
+    await pairMonitor(page, monitor, "Drum riser");
+    await getButton(page, "Done").click();
     await expect(monitor.getByText("Velvet Arcade")).toBeVisible();
   });
 
