@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { getButton, getField, openTab, tapTwice } from "./support/controlSteps";
+import { getButton, openTab, tapTwice } from "./support/controlSteps";
 import { expect, test } from "./support/fixtures";
 import { pairMonitor } from "./support/pairingSteps";
 
