@@ -36,7 +36,10 @@ test("acceptance 6: an emergency to all stages shows on both monitors until it i
   );
 });
 
-test("an emergency beats a blackout", async ({ api, openScreen }) => {
+test("an emergency takes precedence over a blackout", async ({
+  api,
+  openScreen,
+}) => {
   const { showId, stageId } = await api.createShow();
   const monitor = await openScreen({ stageId });
   await raiseEmergency(api, showId, MESSAGE);

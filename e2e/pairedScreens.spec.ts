@@ -7,7 +7,7 @@ import { pairMonitor } from "./support/pairingSteps";
 const getScreenCard = (page: Page, name = "Wedge monitor") =>
   page.getByRole("button", { name });
 
-test("a pair code turns into a confirmation when a second device enters it", async ({
+test("a pair code is replaced by a confirmation when a second device enters it", async ({
   api,
   openOperator,
   openGuest,
@@ -22,7 +22,7 @@ test("a pair code turns into a confirmation when a second device enters it", asy
   await expect(guest.page.getByText("Velvet Arcade")).toBeVisible();
 });
 
-test("a preview keeps what a cut-off screen last reported", async ({
+test("a preview keeps what an offline screen last reported", async ({
   api,
   openOperator,
   openScreen,

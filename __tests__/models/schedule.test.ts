@@ -28,7 +28,7 @@ function buildEvening(firstSet: Partial<StageSet>, secondStart = "19:00") {
   });
 }
 
-const endedAt = (localTime: string): Partial<StageSet> => ({
+const buildEndedFields = (localTime: string): Partial<StageSet> => ({
   state: "done",
   startedAt: getInstant("18:00"),
   endedAt: getInstant(localTime),
@@ -38,33 +38,36 @@ const getLastStartMs = (stage: ReturnType<typeof buildStage>, now: string) =>
   getExpectedSlots(stage, getTimeMs(now)).at(-1)?.startMs;
 
 test("a set that ends at 18:52 moves the next from 19:00 to 19:07", () => {
-  expect(getLastStartMs(buildEvening(endedAt("18:52")), "18:53")).toBe(
+  expect(getLastStartMs(buildEvening(buildEndedFields("18:52")), "18:53")).toBe(
     getTimeMs("19:07"),
   );
 });
 
 test("that stage is 7 minutes behind", () => {
   expect(
-    getMinutesBehind(buildEvening(endedAt("18:52")), getTimeMs("18:53")),
+    getMinutesBehind(
+      buildEvening(buildEndedFields("18:52")),
+      getTimeMs("18:53"),
+    ),
   ).toBe(7);
 });
 
 test("an early end never moves a set before its plan", () => {
-  expect(getLastStartMs(buildEvening(endedAt("18:20")), "18:21")).toBe(
+  expect(getLastStartMs(buildEvening(buildEndedFields("18:20")), "18:21")).toBe(
     getTimeMs("19:00"),
   );
 });
 
 test("a planned gap below the minimum is the changeover needed", () => {
-  expect(getLastStartMs(buildEvening(endedAt("18:52"), "18:45"), "18:53")).toBe(
-    getTimeMs("18:57"),
-  );
+  expect(
+    getLastStartMs(buildEvening(buildEndedFields("18:52"), "18:45"), "18:53"),
+  ).toBe(getTimeMs("18:57"));
 });
 
 test("a planned overlap needs no changeover", () => {
-  expect(getLastStartMs(buildEvening(endedAt("18:52"), "18:30"), "18:52")).toBe(
-    getTimeMs("18:52"),
-  );
+  expect(
+    getLastStartMs(buildEvening(buildEndedFields("18:52"), "18:30"), "18:52"),
+  ).toBe(getTimeMs("18:52"));
 });
 
 test("a set in overrun is expected to end now", () => {
@@ -105,7 +108,7 @@ test.each([
 ])(
   "a last expected end of 20:07 passes a curfew of %s by %i minutes",
   (curfew, expectedMinutes) => {
-    const stage = { ...buildEvening(endedAt("18:52")), curfew };
+    const stage = { ...buildEvening(buildEndedFields("18:52")), curfew };
     expect(getMinutesPastCurfew(stage, buildShow(), getTimeMs("18:53"))).toBe(
       expectedMinutes,
     );

@@ -30,7 +30,7 @@ export function createFakeBluetoothRadio(maxPacketSize: number) {
     { onPacket(packetBase64: string): void; onDisconnect(): void }
   >();
 
-  async function transmit(centralId: string, packetBase64: string) {
+  async function transmitPacket(centralId: string, packetBase64: string) {
     await new Promise((resolve) => setImmediate(resolve));
     const packetSize = Buffer.from(packetBase64, "base64").length;
     const subscriber = subscribers.get(centralId);
@@ -56,7 +56,7 @@ export function createFakeBluetoothRadio(maxPacketSize: number) {
       radio.isAdvertising = false;
     },
     async sendPacket(centralId, packetBase64) {
-      (await transmit(centralId, packetBase64)).onPacket(packetBase64);
+      (await transmitPacket(centralId, packetBase64)).onPacket(packetBase64);
     },
     onSubscribe: subscribes.addListener,
     onPacket: packets.addListener,
@@ -71,7 +71,7 @@ export function createFakeBluetoothRadio(maxPacketSize: number) {
     connect: async () => ({
       maxPacketSize,
       async sendPacket(packetBase64) {
-        await transmit(centralId, packetBase64);
+        await transmitPacket(centralId, packetBase64);
         packets.emit({ centralId, packetBase64 });
       },
       subscribe(onPacket, onDisconnect) {

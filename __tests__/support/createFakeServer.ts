@@ -230,7 +230,7 @@ export function createFakeServer() {
       revocations.set(id, reason);
       clients.forEach((client) => client.id === id && client.disconnect());
     },
-    /** Returns one device's gateway, and the uplink with which a test cuts it off. */
+    /** Returns one device's gateway, and the uplink with which a test disconnects it. */
     connectDevice() {
       const uplink = createFakeUplink(acceptSocket);
       const gateway: ServerGateway = {

@@ -48,11 +48,11 @@ export function getScreenContent(device: TestDevice) {
 /** Does what Display Mode does: reports each change of what is drawn. */
 export function reportDrawnContent(device: TestDevice): void {
   const { store, sync } = device.services;
-  const report = () =>
+  const reportContent = () =>
     device.read(ownScreenAtom) &&
     sync.reportScreen({ content: getScreenContent(device), flashId: null });
-  store.sub(drawnStateAtom, report);
-  report();
+  store.sub(drawnStateAtom, reportContent);
+  reportContent();
 }
 
 /** A server with a two-stage show at 20:00, and factories for devices that share one venue. Starts fake timers. */

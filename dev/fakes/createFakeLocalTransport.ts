@@ -93,11 +93,11 @@ export function createFakeLocalTransport(
     kind,
     maxConnectionCount: isWifi ? 100 : 2,
     async listen(screenId, onConnection) {
-      const advertise = (to: string | null) =>
+      const sendAdvertisement = (to: string | null) =>
         network.send({ type: "advertise", from: host, to, screenId });
-      advertise(null);
+      sendAdvertisement(null);
       const close = packets.subscribe((packet) => {
-        if (packet.type === "query") advertise(packet.from);
+        if (packet.type === "query") sendAdvertisement(packet.from);
         if (packet.type !== "connect") return;
         network.send({
           type: "accept",

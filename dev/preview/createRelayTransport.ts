@@ -16,13 +16,13 @@ export function createRelayTransport(): LocalTransport {
     return new Promise((resolve) => (socket.onopen = () => resolve(socket)));
   }
 
-  async function send(packet: Packet): Promise<void> {
+  async function sendPacket(packet: Packet): Promise<void> {
     openedSocket ??= openSocket();
     (await openedSocket).send(JSON.stringify(packet));
   }
 
   return createFakeLocalTransport(
-    { send, subscribe: packets.subscribe },
+    { send: sendPacket, subscribe: packets.subscribe },
     crypto.randomUUID(),
   );
 }

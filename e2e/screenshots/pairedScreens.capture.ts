@@ -134,11 +134,11 @@ test("the local link, and a screen that is out of sync", async ({
   await openTab(page, "Run");
   await tapTwice(page, "Pause");
   await expect(monitor.page.getByText("Paused")).toBeVisible();
-  const colleague = await openOperator({ showId, name: "Theo" });
-  await openTab(colleague.page, "Screens");
-  await colleague.page.getByText("Out of sync").waitFor();
-  await capture(colleague.page, "screens-out-of-sync");
-  await colleague.page.getByText("Out of sync").click();
-  await getButton(colleague.page, "Resync").waitFor();
-  await capture(colleague.page, "screens-resync");
+  const otherOperator = await openOperator({ showId, name: "Theo" });
+  await openTab(otherOperator.page, "Screens");
+  await otherOperator.page.getByText("Out of sync").waitFor();
+  await capture(otherOperator.page, "screens-out-of-sync");
+  await otherOperator.page.getByText("Out of sync").click();
+  await getButton(otherOperator.page, "Resync").waitFor();
+  await capture(otherOperator.page, "screens-resync");
 });

@@ -16,7 +16,7 @@ export type ServerClient = ReturnType<typeof createServerClient>;
 export function createServerClient(server: TestServer, token?: string) {
   const clientAddress = server.createClientAddress();
 
-  async function request<Result = void>(
+  async function sendRequest<Result = void>(
     method: "GET" | "POST" | "PUT" | "DELETE",
     path: string,
     body?: object,
@@ -70,5 +70,5 @@ export function createServerClient(server: TestServer, token?: string) {
     });
   }
 
-  return { request, emit, sendAction };
+  return { request: sendRequest, emit, sendAction };
 }

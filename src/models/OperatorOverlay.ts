@@ -59,7 +59,7 @@ function removeOverlayActions(
 }
 
 /**
- * Drops the creates and order commands that `state` has overtaken. An operator who leaves
+ * Drops the creates and order commands that `state` has superseded. An operator who leaves
  * the link's range never withdraws them, and a later `delete` would make them valid again.
  */
 export function removeSupersededCommands(

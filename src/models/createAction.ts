@@ -100,7 +100,7 @@ export function createAction(
   return stampDraft(state, draft, actor, { actionId, issuedAt });
 }
 
-function withCurrentVersions(state: ShowState, action: Action): ActionDraft {
+function applyCurrentVersions(state: ShowState, action: Action): ActionDraft {
   if (action.name === "set.command" && action.payload.command !== "create") {
     const version =
       findSet(state, action.payload.setId)?.version ?? action.payload.version;
@@ -126,7 +126,7 @@ export function reissueAction(
   actionId: string,
 ): Action {
   const { issuedAt } = action.payload;
-  return stampDraft(state, withCurrentVersions(state, action), action.actor, {
+  return stampDraft(state, applyCurrentVersions(state, action), action.actor, {
     actionId,
     issuedAt,
   });

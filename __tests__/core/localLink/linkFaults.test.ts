@@ -45,7 +45,7 @@ async function reconnectOutOfRange() {
   await advanceTime(LINK_SETUP_MS);
 }
 
-test("a leftover move does not restore a deleted set", async () => {
+test("an obsolete move does not restore a deleted set", async () => {
   await operator.services.sync.sendAction(
     createMoveDraft(SHOW_ID, show.otherStage.sets[1]!, show.stage),
   );
@@ -55,7 +55,7 @@ test("a leftover move does not restore a deleted set", async () => {
   expect(monitor.read(stagesAtom)[0]?.sets).toHaveLength(3);
 });
 
-test("a leftover create does not restore a deleted set", async () => {
+test("an obsolete create does not restore a deleted set", async () => {
   await operator.services.sync.sendAction({
     name: "set.command",
     payload: {

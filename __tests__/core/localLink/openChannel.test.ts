@@ -71,7 +71,7 @@ test("neither end opens with the wrong key", () => {
   expect([screen.status, operator.status]).toEqual(["closed", "closed"]);
 });
 
-test("garbage in place of a hello closes the channel", () => {
+test("malformed data instead of a hello closes the channel", () => {
   const screen = createEnd("screen-1");
   screen.receive(encodeFrame(Buffer.from("GET / HTTP/1.1")));
   expect(screen.status).toBe("closed");
@@ -133,7 +133,7 @@ test("an authentic message of the wrong shape is refused", () => {
   expect(screen).toMatchObject({ status: "closed", messages: [] });
 });
 
-test("a handshake that trickles bytes still times out", () => {
+test("a handshake that sends bytes slowly still times out", () => {
   const screen = createEnd("screen-1");
   jest.advanceTimersByTime(9000);
   screen.receive(Uint8Array.of(0));

@@ -25,7 +25,7 @@ beforeEach(async () => {
   operator = await show.openOperator();
 });
 
-async function reconnect() {
+async function restoreUplink() {
   operator.uplink.restore();
   await advanceTime(RECONNECT_MS);
 }
@@ -68,7 +68,7 @@ test("an offline action counts from when it was issued", async () => {
   operator.uplink.cut();
   await sendSetCommand(operator, "start");
   await advanceTime(600_000);
-  await reconnect();
+  await restoreUplink();
   expect(show.getServerSet().startedAt).toBe(getInstant("20:00"));
 });
 
@@ -78,7 +78,7 @@ test("queued actions chain their versions", async () => {
   await sendSetCommand(operator, "pause");
   await advanceTime(5000);
   await sendSetCommand(operator, "resume");
-  await reconnect();
+  await restoreUplink();
   expect(show.getServerSet()).toMatchObject({
     state: "running",
     pausedTotalSeconds: 5,
@@ -113,7 +113,7 @@ test("a relaunch with no network keeps an acknowledged action", async () => {
   expect(getDrawnSet(operator).state).toBe("running");
 });
 
-test("a stale action takes its dependents with it, transitively, in one notice", async () => {
+test("a stale action drops its dependents, transitively, in one notice", async () => {
   operator.uplink.cut();
   await sendSetCommand(operator, "start");
   await sendSetCommand(operator, "changeover", {
@@ -122,7 +122,7 @@ test("a stale action takes its dependents with it, transitively, in one notice",
   await sendSetCommand(operator, "pause", {}, 1);
   await sendSetCommand(operator, "skip", {}, 2);
   editAsAnotherOperator();
-  await reconnect();
+  await restoreUplink();
   const commands = operator
     .read(droppedNoticesAtom)
     .map(({ actions }) =>
@@ -136,7 +136,7 @@ test("applying a dropped start again keeps its original time", async () => {
   operator.uplink.cut();
   await sendSetCommand(operator, "start");
   editAsAnotherOperator();
-  await reconnect();
+  await restoreUplink();
   await operator.services.sync.applyDroppedAgain(
     operator.read(droppedNoticesAtom)[0]!.id,
   );
@@ -152,7 +152,7 @@ test("a dropped action that still cannot apply stays in its notice", async () =>
   operator.uplink.cut();
   await sendSetCommand(operator, "start");
   show.server.sendAction(createSetDraft(show.getServerSet(), "skip"));
-  await reconnect();
+  await restoreUplink();
   await operator.services.sync.applyDroppedAgain(
     operator.read(droppedNoticesAtom)[0]!.id,
   );
@@ -174,15 +174,15 @@ test("a caller that waits for the server gets the refusal in place of a notice",
 });
 
 test("a queued raise whose clear is queued too never shows on another device", async () => {
-  const colleague = await show.openOperator("Theo");
+  const otherOperator = await show.openOperator("Theo");
   const seenEmergencies: unknown[] = [];
-  colleague.services.store.sub(emergenciesAtom, () =>
-    seenEmergencies.push(...colleague.read(emergenciesAtom)),
+  otherOperator.services.store.sub(emergenciesAtom, () =>
+    seenEmergencies.push(...otherOperator.read(emergenciesAtom)),
   );
   operator.uplink.cut();
   await operator.services.sync.sendAction(RAISE_DRAFT);
   await operator.services.sync.sendAction(CLEAR_DRAFT);
-  await reconnect();
+  await restoreUplink();
   expect(seenEmergencies).toEqual([]);
   expect(show.server.getState(SHOW_ID).clearedEmergencyIds).toEqual([
     "lightning",
@@ -194,7 +194,7 @@ describe("a queued raise older than 15 minutes at launch", () => {
     operator.uplink.cut();
     await operator.services.sync.sendAction(RAISE_DRAFT);
     await operator.relaunch(16 * 60_000);
-    await reconnect();
+    await restoreUplink();
   });
 
   test("is held", () => {

@@ -62,7 +62,7 @@ test("a gap in revisions fetches a snapshot in place of the event", async () => 
   expect(operator.read(stagesAtom)[0]).toEqual(show.stage);
 });
 
-test("an event that overtakes a snapshot is applied after it", async () => {
+test("an event that arrives before a snapshot is applied after it", async () => {
   operator.uplink.latencyMs = 100;
   await operator.relaunch();
   await advanceTime(950);
@@ -88,7 +88,7 @@ test("a network change reconnects with no backoff", async () => {
   expect(operator.read(connectionAtom)).toBe("online");
 });
 
-test("a return to the foreground finds a socket that died unnoticed", async () => {
+test("a return to the foreground detects a half-open socket", async () => {
   jest.spyOn(console, "warn").mockImplementation(() => {});
   operator.uplink.losesAcknowledgements = true;
   operator.adapters.appActivity.setForeground(true);

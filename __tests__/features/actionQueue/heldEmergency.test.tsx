@@ -14,7 +14,7 @@ test.each([
   ["Send", { emergencies: [{ id: "lightning" }] }],
   ["Clear", { emergencies: [], clearedEmergencyIds: ["lightning"] }],
 ])(
-  "a launch with a 20-minute-old queued emergency asks first, and %s settles it",
+  "a launch with a 20-minute-old queued emergency asks first, and %s resolves it",
   async (label, expectedState) => {
     const { user, server } = await renderApp({
       snapshot: buildSnapshot(),

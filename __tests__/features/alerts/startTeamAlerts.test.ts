@@ -47,7 +47,7 @@ test("the push service is told once, across a reconnection", async () => {
   ]);
 });
 
-test("a colleague's Acknowledge withdraws the notification", async () => {
+test("another member's Acknowledge withdraws the notification", async () => {
   await requestHelp();
   show.server.sendAction({
     name: "help.update",
@@ -57,7 +57,7 @@ test("a colleague's Acknowledge withdraws the notification", async () => {
   expect(operator.adapters.notifications.shown).toEqual([]);
 });
 
-test("a colleague's emergency is announced", async () => {
+test("another member's emergency is announced", async () => {
   show.server.sendAction(RAISE_DRAFT);
   await advanceTime();
   expect(operator.adapters.notifications.shown).toMatchObject([

@@ -68,7 +68,7 @@ async function renderSheet({
   return { ...app, getActiveCue, monitors, openSheet, reportActiveCue, stage };
 }
 
-const getField = () => screen.getByLabelText("Custom cue");
+const getCustomCueField = () => screen.getByLabelText("Custom cue");
 
 it("sends nothing on one tap", async () => {
   const { getActiveCue, user } = await renderSheet();
@@ -115,26 +115,26 @@ it("disarms when the live set changes", async () => {
 describe("a custom cue", () => {
   it("is sent trimmed, and empties the field", async () => {
     const { getActiveCue, user } = await renderSheet();
-    await user.paste(getField(), " Tech on stage left ");
+    await user.paste(getCustomCueField(), " Tech on stage left ");
     await pressTwice(user, "Send");
     expect(getActiveCue()?.text).toBe("Tech on stage left");
-    expect(getField()).toHaveDisplayValue("");
+    expect(getCustomCueField()).toHaveDisplayValue("");
   });
 
   it("may be 120 emoji", async () => {
     const { getActiveCue, user } = await renderSheet();
-    await user.paste(getField(), "🎸".repeat(120));
+    await user.paste(getCustomCueField(), "🎸".repeat(120));
     await pressTwice(user, "Send");
     expect(getActiveCue()?.text).toBe("🎸".repeat(120));
   });
 
   it("keeps its draft when the sheet closes", async () => {
     const { openSheet, user } = await renderSheet();
-    await user.paste(getField(), "One more");
+    await user.paste(getCustomCueField(), "One more");
     await user.press(screen.getByRole("button", { name: "Close" }));
     expect(screen.queryByLabelText("Custom cue")).toBeNull();
     await openSheet();
-    expect(getField()).toHaveDisplayValue("One more");
+    expect(getCustomCueField()).toHaveDisplayValue("One more");
   });
 
   it("can be restored after a chip replaces it", async () => {
@@ -154,7 +154,7 @@ describe("a custom cue", () => {
       historyPages: [[{ kind: "custom", text: "Closer to the mic" }]],
     });
     await user.press(screen.getByRole("button", { name: "Closer to the mic" }));
-    expect(getField()).toHaveDisplayValue("Closer to the mic");
+    expect(getCustomCueField()).toHaveDisplayValue("Closer to the mic");
   });
 });
 

@@ -16,19 +16,19 @@ const skipTime = (durationMs: number) =>
   jest.setSystemTime(Date.now() + durationMs);
 
 describe("after a relaunch", () => {
-  test("the leftover activity is adopted, not duplicated", async () => {
+  test("the existing activity is adopted, not duplicated", async () => {
     const scenario = await createLockScreenScenario();
     await scenario.relaunch();
     expect(scenario.listMethods()).toEqual(["start", "update"]);
   });
 
-  test("a leftover whose set ended meanwhile is ended", async () => {
+  test("an existing activity whose set ended meanwhile is ended", async () => {
     const scenario = await createLockScreenScenario();
     await scenario.relaunch(() => scenario.sendAsOtherOperator("end"));
     expect(scenario.getLastCall()).toEqual({ method: "end" });
   });
 
-  test("a leftover stays until the stored state is restored", async () => {
+  test("an existing activity stays until the stored state is restored", async () => {
     jest.useFakeTimers();
     const { adapters, services } = createTestDevice(createFakeServer());
     await adapters.liveCountdown.start("set-1", 0, buildCountdownContent());
@@ -42,14 +42,14 @@ describe("after a relaunch", () => {
 });
 
 describe("a dismissed countdown", () => {
-  test("stays away while its set changes", async () => {
+  test("stays dismissed while its set changes", async () => {
     const scenario = await createLockScreenScenario();
     await scenario.liveCountdown.dismiss();
     await scenario.sendAsOtherOperator("extend", { seconds: 60 });
     expect(scenario.listMethods()).toEqual(["start"]);
   });
 
-  test("stays away after a relaunch", async () => {
+  test("stays dismissed after a relaunch", async () => {
     const scenario = await createLockScreenScenario();
     await scenario.relaunch(scenario.liveCountdown.dismiss);
     expect(scenario.listMethods()).toEqual(["start"]);

@@ -85,7 +85,7 @@ test("a rename that cannot be saved says so and keeps the text", async () => {
   expect(getField("Name")).toHaveDisplayValue("Keys");
 });
 
-test("a pair code gives way to a new one after 10 minutes", async () => {
+test("a pair code can be replaced after 10 minutes", async () => {
   const { user, server } = await renderScreensTab();
   server.routes["POST /screens/pair-codes"] = () => ({
     code: "407129",

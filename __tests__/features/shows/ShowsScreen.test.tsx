@@ -26,7 +26,7 @@ test("tapping a show opens Run", async () => {
   expect(screen.getByRole("tab", { name: "Run" })).toBeSelected();
 });
 
-test("a list that failed to load comes back with the connection", async () => {
+test("a list that failed to load reloads on reconnection", async () => {
   const { uplink } = await renderApp({
     arrange: (device) => device.uplink.cut(),
   });

@@ -47,7 +47,7 @@ export function createFakeUplink(acceptSocket: AcceptSocket) {
     const { latencyMs } = uplink;
     let session: ReturnType<AcceptSocket> = null;
 
-    function deliver(receive: () => void): void {
+    function deliverMessage(receive: () => void): void {
       const receiveIfOpen = () => openSockets.has(disconnect) && receive();
       if (latencyMs > 0) setTimeout(receiveIfOpen, latencyMs);
       else Promise.resolve().then(receiveIfOpen);
@@ -66,46 +66,46 @@ export function createFakeUplink(acceptSocket: AcceptSocket) {
     const peer: SocketPeer = {
       emit(name, payload) {
         const receive = () => handlers.onEvent(name, copyValue(payload));
-        deliver(receive);
+        deliverMessage(receive);
         if (uplink.duplicatesMessages && name !== "connection.ready")
-          deliver(receive);
+          deliverMessage(receive);
       },
-      disconnect: (refusal) => deliver(() => disconnect(refusal)),
+      disconnect: (refusal) => deliverMessage(() => disconnect(refusal)),
     };
 
     openSockets.add(disconnect);
-    deliver(() =>
+    deliverMessage(() =>
       uplink.isUp ? (session = acceptSocket(token, peer)) : disconnect(),
     );
 
     return {
       request: (name, payload) =>
         new Promise((resolve, reject) => {
-          function settle(): void {
+          function resolveRequest(): void {
             clearTimeout(timeout);
             rejections.delete(rejectRequest);
           }
           function rejectRequest(): void {
-            settle();
+            resolveRequest();
             reject(new Error(`no acknowledgement for ${name}`));
           }
           const timeout = setTimeout(rejectRequest, ACKNOWLEDGEMENT_TIMEOUT_MS);
           rejections.add(rejectRequest);
-          deliver(() => {
+          deliverMessage(() => {
             if (uplink.duplicatesMessages)
               session?.handleEvent(name, copyValue(payload));
             const acknowledgement = copyValue(
               session?.handleEvent(name, copyValue(payload)),
             );
             if (uplink.losesAcknowledgements) return;
-            deliver(() => {
-              settle();
+            deliverMessage(() => {
+              resolveRequest();
               resolve(acknowledgement);
             });
           });
         }),
       send: (name, payload) =>
-        deliver(() => session?.handleEvent(name, copyValue(payload))),
+        deliverMessage(() => session?.handleEvent(name, copyValue(payload))),
       close,
     };
   }

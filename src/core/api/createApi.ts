@@ -31,7 +31,7 @@ export type Api = ReturnType<typeof createApi>;
 
 /** One function per operation in the server's OpenAPI file. Each rejects with an `ApiError`. */
 export function createApi(http: AxiosInstance, credentials: Credentials) {
-  async function request<Id extends keyof operations>(
+  async function sendRequest<Id extends keyof operations>(
     method: "get" | "post" | "put" | "delete",
     url: string,
     config: AxiosRequestConfig = {},
@@ -61,46 +61,48 @@ export function createApi(http: AxiosInstance, credentials: Credentials) {
 
   return {
     requestSignInCode: (data: RequestBody<"requestSignInCode">) =>
-      request<"requestSignInCode">("post", "/auth/code", { data }),
+      sendRequest<"requestSignInCode">("post", "/auth/code", { data }),
     verifySignInCode: (data: RequestBody<"verifySignInCode">) =>
-      request<"verifySignInCode">("post", "/auth/verify", { data }),
-    signOut: () => request<"signOut">("post", "/auth/sign-out"),
+      sendRequest<"verifySignInCode">("post", "/auth/verify", { data }),
+    signOut: () => sendRequest<"signOut">("post", "/auth/sign-out"),
     signOutOtherSessions: () =>
-      request<"signOutOtherSessions">("post", "/auth/sign-out-others"),
+      sendRequest<"signOutOtherSessions">("post", "/auth/sign-out-others"),
 
-    listShows: () => request<"listShows">("get", "/shows"),
+    listShows: () => sendRequest<"listShows">("get", "/shows"),
     createShow: (data: RequestBody<"createShow">) =>
-      request<"createShow">("post", "/shows", { data }),
+      sendRequest<"createShow">("post", "/shows", { data }),
     updateShow: (showId: string, data: RequestBody<"updateShow">) =>
-      request<"updateShow">("put", `/shows/${showId}`, { data }),
+      sendRequest<"updateShow">("put", `/shows/${showId}`, { data }),
     deleteShow: (showId: string) =>
-      request<"deleteShow">("delete", `/shows/${showId}`),
+      sendRequest<"deleteShow">("delete", `/shows/${showId}`),
     duplicateShow: (showId: string, data: RequestBody<"duplicateShow">) =>
-      request<"duplicateShow">("post", `/shows/${showId}/duplicates`, { data }),
+      sendRequest<"duplicateShow">("post", `/shows/${showId}/duplicates`, {
+        data,
+      }),
     getSnapshot: (showId: string) =>
-      request<"getSnapshot">("get", `/shows/${showId}/snapshot`),
+      sendRequest<"getSnapshot">("get", `/shows/${showId}/snapshot`),
 
     listCues: (stageId: string, cursor?: string) =>
-      request<"listCues">("get", `/stages/${stageId}/cues`, {
+      sendRequest<"listCues">("get", `/stages/${stageId}/cues`, {
         params: { cursor },
       }),
     listEmergencies: (showId: string, cursor?: string) =>
-      request<"listEmergencies">("get", `/shows/${showId}/emergencies`, {
+      sendRequest<"listEmergencies">("get", `/shows/${showId}/emergencies`, {
         params: { cursor },
       }),
     listActivity: (showId: string, cursor?: string) =>
-      request<"listActivity">("get", `/shows/${showId}/activity`, {
+      sendRequest<"listActivity">("get", `/shows/${showId}/activity`, {
         params: { cursor },
       }),
     getReport: (showId: string) =>
-      request<"getReport">("get", `/shows/${showId}/report`),
+      sendRequest<"getReport">("get", `/shows/${showId}/report`),
     exportReport: (showId: string) =>
-      request<"exportReport">("get", `/shows/${showId}/report.csv`),
+      sendRequest<"exportReport">("get", `/shows/${showId}/report.csv`),
     exportOrder: (showId: string) =>
-      request<"exportOrder">("get", `/shows/${showId}/order.csv`),
+      sendRequest<"exportOrder">("get", `/shows/${showId}/order.csv`),
 
     createImport: (showId: string, data: FormData) =>
-      request<"createImport">("post", `/shows/${showId}/imports`, {
+      sendRequest<"createImport">("post", `/shows/${showId}/imports`, {
         data,
         headers: { "Content-Type": "multipart/form-data" },
         timeout: UPLOAD_TIMEOUT_MS,
@@ -110,25 +112,27 @@ export function createApi(http: AxiosInstance, credentials: Credentials) {
       importId: string,
       data: RequestBody<"applyImport">,
     ) =>
-      request<"applyImport">(
+      sendRequest<"applyImport">(
         "post",
         `/shows/${showId}/imports/${importId}/apply`,
         { data },
       ),
 
     createPairCode: (data: RequestBody<"createPairCode">) =>
-      request<"createPairCode">("post", "/screens/pair-codes", { data }),
+      sendRequest<"createPairCode">("post", "/screens/pair-codes", { data }),
     pairScreen: (data: RequestBody<"pairScreen">) =>
-      request<"pairScreen">("post", "/screens/pair", { data }),
+      sendRequest<"pairScreen">("post", "/screens/pair", { data }),
     unpairOwnScreen: () =>
-      request<"unpairOwnScreen">("post", "/screens/unpair"),
+      sendRequest<"unpairOwnScreen">("post", "/screens/unpair"),
     updateScreen: (screenId: string, data: RequestBody<"updateScreen">) =>
-      request<"updateScreen">("put", `/screens/${screenId}`, { data }),
+      sendRequest<"updateScreen">("put", `/screens/${screenId}`, { data }),
     deleteScreen: (screenId: string) =>
-      request<"deleteScreen">("delete", `/screens/${screenId}`),
+      sendRequest<"deleteScreen">("delete", `/screens/${screenId}`),
     resyncScreen: (screenId: string) =>
-      request<"resyncScreen">("post", `/screens/${screenId}/resync`),
+      sendRequest<"resyncScreen">("post", `/screens/${screenId}/resync`),
     moveScreens: (showId: string, data: RequestBody<"moveScreens">) =>
-      request<"moveScreens">("post", `/shows/${showId}/screen-moves`, { data }),
+      sendRequest<"moveScreens">("post", `/shows/${showId}/screen-moves`, {
+        data,
+      }),
   };
 }

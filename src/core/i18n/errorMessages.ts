@@ -2,7 +2,7 @@ import { getTextError } from "../../models/text";
 import { ApiError } from "../api/ApiError";
 import { i18n } from ".";
 
-/** Words for a failed HTTP call. `overrides` supplies a feature's own words for a code. */
+/** Returns the message for a failed HTTP call. `overrides` supplies a feature's own message for a code. */
 export function getApiErrorMessage(
   error: unknown,
   overrides: Partial<Record<ApiError["code"], string>> = {},

@@ -40,7 +40,7 @@ export interface DialerOptions {
 export interface Dialer {
   /** Dials each screen that has no link on this transport and is not backing off. */
   dialScreens(): void;
-  /** Forgets the backoffs and discovers afresh, after a network change or a return to the foreground. */
+  /** Resets the backoffs and restarts discovery, after a network change or a return to the foreground. */
   reset(): void;
   stop(): void;
 }
@@ -140,7 +140,7 @@ export function createDialer(
     });
   }
 
-  /** At the transport's limit, a standby link makes room for a screen that has no link at all. */
+  /** At the transport's limit, a standby link is closed for a screen that has no link at all. */
   function dialRoutes(dueRoutes: Route[]): void {
     const openRoutes = getRoutes("open");
     const dialingCount = getRoutes("dialing").length;

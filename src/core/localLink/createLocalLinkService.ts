@@ -56,14 +56,14 @@ export function createLocalLinkService(
     );
   }
 
-  function stop(): void {
+  function stopCurrentLinks(): void {
     stopLinks?.();
     stopLinks = null;
     operatorLinks = null;
   }
 
-  function restart(): void {
-    stop();
+  function restartLinks(): void {
+    stopCurrentLinks();
     const transports = adapters.localTransports.filter(({ kind }) =>
       store.get(allowedKindsAtom).includes(kind),
     );
@@ -85,14 +85,14 @@ export function createLocalLinkService(
         await api.resyncScreen(screenId);
     },
     connect() {
-      restart();
+      restartLinks();
       readPermissions();
       return combineSubscriptions(
-        store.sub(allowedKindsAtom, restart),
+        store.sub(allowedKindsAtom, restartLinks),
         adapters.appActivity.subscribe(
           (isForeground) => isForeground && readPermissions(),
         ),
-        stop,
+        stopCurrentLinks,
       );
     },
   };

@@ -13,7 +13,7 @@ export interface LocalPresence {
     message: ScreenMessage,
     linkIndex: number,
   ): void;
-  /** From now on the server's report of this screen, if it has one, is the fresher. */
+  /** From now on the server's report of this screen, if it has one, is the more recent. */
   recordUnlinked(screenId: string): void;
   markSilentScreens(): void;
   clear(): void;
@@ -63,7 +63,7 @@ export function createLocalPresence({
     markSilentScreens() {
       const statuses = store.get(localScreenStatusesAtom);
       lastHeardTimesMs.forEach((lastHeardMs, screenId) => {
-        // An open link has its own timeout, which a clock jump or a long frame does not trip.
+        // An open link has its own timeout, which a clock jump or a long frame does not trigger.
         if (statuses[screenId]?.isLinked) return;
         if (clock.getNowMs() - lastHeardMs <= SCREEN_SILENCE_TIMEOUT_MS) return;
         lastHeardTimesMs.delete(screenId);

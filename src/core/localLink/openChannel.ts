@@ -30,7 +30,7 @@ export interface Channel<Outgoing> {
 }
 
 export interface ChannelOptions<Incoming> {
-  /** A screen speaks first and names itself. An operator passes null and learns the id. */
+  /** A screen sends the first hello, with its id. An operator passes null and learns the id. */
   ownScreenId: string | null;
   random: RandomSource;
   messageSchema: z.ZodType<Incoming>;

@@ -73,7 +73,7 @@ export function startScreenLinks(
 
   function acceptConnection(connection: LocalConnection): void {
     if (isStopped) return connection.close();
-    // Evicting the oldest keeps a stranger's idle connections from locking operators out.
+    // Evicting the oldest keeps idle unauthenticated connections from blocking operators.
     if (handshakes.size >= MAX_HANDSHAKE_COUNT) [...handshakes][0]?.close();
     const linkIndex = connectionCount++;
     const channel: Channel<ScreenMessage> = openChannel<
@@ -100,7 +100,7 @@ export function startScreenLinks(
     handshakes.add(channel);
   }
 
-  async function listen(transport: LocalTransport): Promise<void> {
+  async function startListener(transport: LocalTransport): Promise<void> {
     const listener =
       listeners.get(transport) ?? transport.listen(screenId, acceptConnection);
     listeners.set(transport, listener);
@@ -116,7 +116,10 @@ export function startScreenLinks(
 
   const listenOnAll = () =>
     transports.forEach((transport) =>
-      runInBackground(`Listening on ${transport.kind}`, listen(transport)),
+      runInBackground(
+        `Listening on ${transport.kind}`,
+        startListener(transport),
+      ),
     );
 
   function sendChangedStatus(): void {

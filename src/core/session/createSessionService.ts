@@ -60,7 +60,7 @@ export function createSessionService(
     disconnect: Unsubscribe;
   } | null = null;
 
-  function activate(token: string, session: ActiveSession): void {
+  function activateSession(token: string, session: ActiveSession): void {
     store.set(sessionAtom, session);
     const stopConnection = hooks.connect(token);
     const stopStoring = store.sub(sessionAtom, () => {
@@ -92,7 +92,7 @@ export function createSessionService(
     // Nothing that an interrupted sign-out left behind is ever sent as this session.
     await hooks.eraseOrganizationData();
     await storedSession.write({ token, session });
-    activate(token, session);
+    activateSession(token, session);
   }
 
   async function endSession(ending: SessionEnding | null): Promise<void> {
@@ -126,7 +126,7 @@ export function createSessionService(
     },
     async restore() {
       const stored = await storedSession.read();
-      if (stored) activate(stored.token, stored.session);
+      if (stored) activateSession(stored.token, stored.session);
       else store.set(sessionAtom, { kind: "signedOut", ending: null });
     },
     disconnect,

@@ -62,7 +62,7 @@ function mergeStatuses(
 ): ServerScreenStatus {
   const isOnInternet = server?.link === "internet";
   const lastSeenAt = server?.lastSeenAt ?? NEVER_SEEN_AT;
-  // A link that just closed still counts, unless the server has fresher news of the screen.
+  // A link that just closed still counts, unless the server has a more recent status for the screen.
   if (
     local?.isLinked ||
     (local?.silentSinceMs === null &&

@@ -51,7 +51,7 @@ export const stagesAtom = atom((get) => get(drawnStateAtom).stages);
 
 export const helpRequestsAtom = atom((get) => get(drawnStateAtom).helpRequests);
 
-/** Includes emergencies known only from screens' reports: raised offline by a phone that has not come back. */
+/** Includes emergencies known only from screens' reports: raised offline by a phone that has not reconnected. */
 export const emergenciesAtom = atom((get) => {
   const state = get(drawnStateAtom);
   return get(pairedScreensAtom)

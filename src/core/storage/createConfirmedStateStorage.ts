@@ -86,8 +86,8 @@ export function createConfirmedStateStorage(
       return { ...records, stages: writtenStages, flashes: [] };
     },
     write(state) {
-      const write = () => writeChanges(state);
-      const nextWrite = lastWrite.then(write, write);
+      const writeState = () => writeChanges(state);
+      const nextWrite = lastWrite.then(writeState, writeState);
       lastWrite = nextWrite;
       return nextWrite;
     },

@@ -29,7 +29,7 @@ export function createStoredValue<Value>(
     return operation?.() ?? Promise.resolve();
   }
 
-  function schedule(operation: () => Promise<void>): Promise<void> {
+  function scheduleOperation(operation: () => Promise<void>): Promise<void> {
     if (waitingOperation === null)
       lastOperation = lastOperation.then(
         runWaitingOperation,
@@ -60,9 +60,9 @@ export function createStoredValue<Value>(
     read: () => readOrReject().catch(logReadError),
     readOrReject,
     write: (value) =>
-      schedule(() =>
+      scheduleOperation(() =>
         storage.write(key, JSON.stringify({ version: FORMAT_VERSION, value })),
       ),
-    remove: () => schedule(() => storage.remove(key)),
+    remove: () => scheduleOperation(() => storage.remove(key)),
   };
 }

@@ -33,7 +33,7 @@ const knownScreenSchema = screenIdentitySchema.extend({
   localAddress: localAddressSchema.nullable(),
 });
 
-/** Restores every atom that is stored as it stands, and keeps it stored. */
+/** Restores every atom that is stored without conversion, and keeps it stored. */
 export async function persistAtoms({
   store,
   adapters,

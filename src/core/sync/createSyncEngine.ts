@@ -103,7 +103,7 @@ export function createSyncEngine(
     return parseInstant(acknowledgement.serverTime);
   }
 
-  /** A socket that died unnoticed fails the clock request, which restarts the connection. */
+  /** A half-open socket fails the clock request, which restarts the connection. */
   function checkConnection(): void {
     if (connection.isReady())
       runInBackground("Sampling the server's clock", synchronizeClock());

@@ -4,7 +4,7 @@ import type { Store } from "../CoreContext";
 import { clockOffsetAtom } from "../state/clock";
 
 export interface SyncedClock {
-  /** The server's time, as well as this device knows it. */
+  /** This device's estimate of the server's time. */
   getNowMs(): number;
   toDeviceTimeMs(serverTimeMs: number): number;
   /** Calls `listener` when the offset to the server changes. */

@@ -45,7 +45,7 @@ export function startTeamAlerts({
     });
   }
 
-  function announce(memberId: string, alert: NotificationContent): void {
+  function announceAlert(memberId: string, alert: NotificationContent): void {
     haptics.trigger("alert");
     showToast(alert);
     runInBackground("Showing a notification", notifications.show(alert));
@@ -56,7 +56,7 @@ export function startTeamAlerts({
       );
   }
 
-  function withdraw(alert: NotificationContent): void {
+  function withdrawAlert(alert: NotificationContent): void {
     if (store.get(toastAtom)?.message === getToastMessage(alert))
       store.set(toastAtom, null);
     runInBackground(
@@ -74,7 +74,7 @@ export function startTeamAlerts({
     );
     previous = { memberId, alerts };
 
-    endedAlerts.forEach(withdraw);
+    endedAlerts.forEach(withdrawAlert);
     if (isNewSession) announcedIds.clear();
     if (memberId === null) return;
     if (isNewSession && pushService)
@@ -82,7 +82,7 @@ export function startTeamAlerts({
     for (const alert of alerts) {
       // What a session starts with came from storage, and was announced before the relaunch.
       if (!isNewSession && !announcedIds.has(alert.id))
-        announce(memberId, alert);
+        announceAlert(memberId, alert);
       announcedIds.add(alert.id);
     }
   });

@@ -22,7 +22,7 @@ export function getHelpStatus(
 }
 
 /**
- * Why a new request would flood the crew, given this screen's unresolved
+ * Why a new request is refused, given this screen's unresolved
  * `requests`. It includes the server's rules, whose refusal the artist would not see.
  */
 export function getHelpRefusal(

@@ -1,7 +1,7 @@
 import { ApiError } from "../../core/api/ApiError";
 import { getApiErrorMessage } from "../../core/i18n/errorMessages";
 
-/** The server words its refusals of a file for the operator, with lines and limits. */
+/** The server's message for a refused file is written for the operator, with lines and limits. */
 const FILE_ERROR_CODES: ApiError["code"][] = [
   "invalid_input",
   "invalid_state",

@@ -8,7 +8,7 @@ import type {
 
 /**
  * iOS ends an activity after 8 hours and starts one only in the foreground, so
- * renewing this early leaves a pocketed phone at least 7 hours.
+ * renewing this early leaves a locked phone at least 7 hours.
  */
 export const RENEWAL_AGE_MS = HOUR_MS;
 
@@ -66,7 +66,7 @@ export function createReconciler({
     }
   }
 
-  return async function reconcile({
+  return async function reconcileLockScreen({
     countdown,
     isServiceRunning,
   }: ExpectedLockScreen) {

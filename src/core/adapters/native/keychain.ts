@@ -16,7 +16,7 @@ export const keychainStorage: KeyValueStorage = {
     return credentials ? credentials.password : null;
   },
   async write(key, value) {
-    // Neither option asks for an unlock: the socket reconnects in a pocket.
+    // Neither option asks for an unlock: the socket reconnects while the phone is locked.
     const result = await setGenericPassword(key, value, {
       service: getService(key),
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,

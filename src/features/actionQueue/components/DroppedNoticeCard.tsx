@@ -31,7 +31,7 @@ export function DroppedNoticeCard({ notice }: Props) {
     });
   }
 
-  function dismiss() {
+  function dismissNotice() {
     sync
       .dismissNotice(notice.id)
       .catch(() => showToast({ message: t("common:actionError.unavailable") }));
@@ -47,7 +47,7 @@ export function DroppedNoticeCard({ notice }: Props) {
     >
       <Button
         label={t("dropped.dismiss")}
-        onPress={dismiss}
+        onPress={dismissNotice}
         style={layoutStyles.fill}
       />
       <TwoTapButton

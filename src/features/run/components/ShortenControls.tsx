@@ -30,7 +30,7 @@ export function ShortenControls({ set }: Props) {
     (nowMs) => getEndOnTimeFields(set, nowMs) !== null,
   );
 
-  // Worked out at the second tap, because a paused set falls further behind each second.
+  // Computed at the second tap, because a paused set falls further behind each second.
   function endOnTime() {
     const fields = getEndOnTimeFields(set, clock.getNowMs());
     if (fields) sendAction(createSetDraft(set, "edit", fields));

@@ -16,7 +16,7 @@ interface Props {
   stage: Stage;
 }
 
-/** What comes and goes below a card's controls. Nothing new appears while a control is armed. */
+/** The conditional content below a card's controls. Nothing new appears while a control is armed. */
 export function StageNotices({ show, stage }: Props) {
   const { t } = useTranslation("run");
   const { locale } = useAppServices().adapters;

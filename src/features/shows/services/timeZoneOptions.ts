@@ -9,7 +9,7 @@ export interface TimeZoneOption {
 }
 
 /** Lowercases and strips accents, so that "sao" finds "São Paulo". */
-function foldText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
@@ -22,7 +22,9 @@ function createOption(
   description: string,
   keywords: string[] = [],
 ): TimeZoneOption {
-  const searchText = foldText([timeZone, description, ...keywords].join(" "));
+  const searchText = normalizeSearchText(
+    [timeZone, description, ...keywords].join(" "),
+  );
   return { timeZone, description, searchText };
 }
 
@@ -53,6 +55,6 @@ export function filterTimeZoneOptions(
   options: TimeZoneOption[],
   query: string,
 ): TimeZoneOption[] {
-  const foldedQuery = foldText(query.trim());
+  const foldedQuery = normalizeSearchText(query.trim());
   return options.filter(({ searchText }) => searchText.includes(foldedQuery));
 }

@@ -122,7 +122,7 @@ test("a dismissal survives a relaunch", async () => {
   });
 });
 
-test("neither an update nor the alarm revives a dismissed countdown", async () => {
+test("neither an update nor the alarm reposts a dismissed countdown", async () => {
   const { device, countdown } = await startCountdown();
   await device.dismiss();
   await countdown.update("set-1", ENDS_AT, content);

@@ -53,7 +53,7 @@ export function createPacketStream(link: PacketLink): PacketStream {
     }
   }
 
-  function enqueue(send: () => Promise<unknown>) {
+  function enqueueWrite(send: () => Promise<unknown>) {
     sendQueue = sendQueue.then(send).catch((error) => {
       logError("Sending a Bluetooth packet", error);
       handleDisconnect();
@@ -75,7 +75,7 @@ export function createPacketStream(link: PacketLink): PacketStream {
   function close() {
     if (!isClosed) {
       markClosed();
-      enqueue(() =>
+      enqueueWrite(() =>
         link
           .sendPacket(encodePacket(packetTypes.close))
           .finally(link.disconnect),
@@ -90,7 +90,7 @@ export function createPacketStream(link: PacketLink): PacketStream {
         if (queuedByteCount > MAX_QUEUED_BYTE_COUNT) {
           close();
         } else {
-          enqueue(() => sendBytes(bytes));
+          enqueueWrite(() => sendBytes(bytes));
         }
       },
       onData: dataEmitter.subscribe,
@@ -98,7 +98,7 @@ export function createPacketStream(link: PacketLink): PacketStream {
       close,
     },
     sendOpen: () =>
-      enqueue(() => link.sendPacket(encodePacket(packetTypes.open))),
+      enqueueWrite(() => link.sendPacket(encodePacket(packetTypes.open))),
     onOpen: openEmitter.subscribe,
     receivePacket(packetBase64) {
       if (isClosed) {
