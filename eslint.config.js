@@ -5,6 +5,8 @@ const reactNativeConfig = require("@react-native/eslint-config/flat");
 const importPlugin = require("eslint-plugin-import");
 const simpleImportSort = require("eslint-plugin-simple-import-sort");
 
+const ADAPTER_DIRECTORY = "src/core/adapters/native";
+
 const featureNames = fs.readdirSync(path.join(__dirname, "src/features"));
 
 const importZones = [
@@ -38,22 +40,33 @@ const importZones = [
   })),
 ];
 
-const phoneOnlyPackages = [
-  "react-native-notify-kit",
-  "@react-native-async-storage/async-storage",
-  "@react-native-community/netinfo",
-  "@react-native-documents/picker",
-  "@sayem314/react-native-keep-awake",
-  "react-native-ble-plx",
-  "react-native-config",
-  "react-native-get-random-values",
-  "react-native-haptic-feedback",
-  "react-native-keychain",
-  "react-native-localize",
-  "react-native-share",
-  "react-native-tcp-socket",
-  "react-native-zeroconf",
-];
+const adapterFileByPackage = {
+  "@react-native-async-storage/async-storage": "asyncStorage.ts",
+  "@react-native-community/netinfo": "netInfo.ts",
+  "@react-native-documents/picker": "documentPicker.ts",
+  "@sayem314/react-native-keep-awake": "keepAwake.ts",
+  "react-native-ble-plx": "bluetooth/blePlx.ts",
+  "react-native-config": "buildConfig.ts",
+  "react-native-get-random-values": "randomValues.ts",
+  "react-native-haptic-feedback": "hapticFeedback.ts",
+  "react-native-keychain": "keychain.ts",
+  "react-native-localize": "localize.ts",
+  "react-native-notify-kit": "notifee.ts",
+  "react-native-share": "share.ts",
+  "react-native-tcp-socket": "wifi/tcpSocket.ts",
+  "react-native-zeroconf": "wifi/zeroconf.ts",
+};
+
+/** Restricts every phone-only package except `allowedPackage`. */
+function createAdapterRules(allowedPackage) {
+  const patterns = Object.entries(adapterFileByPackage)
+    .filter(([packageName]) => packageName !== allowedPackage)
+    .map(([packageName, fileName]) => ({
+      group: [packageName],
+      message: `Only ${ADAPTER_DIRECTORY}/${fileName} may import it.`,
+    }));
+  return { "no-restricted-imports": ["error", { patterns }] };
+}
 
 module.exports = [
   {
@@ -90,21 +103,9 @@ module.exports = [
     files: ["**/*.{ts,tsx,mts}"],
     rules: { "@typescript-eslint/no-explicit-any": "error" },
   },
-  {
-    files: ["src/**"],
-    ignores: ["src/core/adapters/native/**"],
-    rules: {
-      "no-restricted-imports": [
-        "error",
-        {
-          patterns: [
-            {
-              group: phoneOnlyPackages,
-              message: "Use it through an adapter in src/core/adapters/native.",
-            },
-          ],
-        },
-      ],
-    },
-  },
+  { files: ["src/**"], rules: createAdapterRules(null) },
+  ...Object.entries(adapterFileByPackage).map(([packageName, fileName]) => ({
+    files: [`${ADAPTER_DIRECTORY}/${fileName}`],
+    rules: createAdapterRules(packageName),
+  })),
 ];

@@ -52,7 +52,7 @@ export function checkAndroidResources() {
     ...xml.matchAll(/<(color|string|style) name="(\w+)"/g),
   ].map(([, type, name]) => `${type}/${name}`);
   const smallIcons = findCaptures(
-    readText(`${ADAPTER_DIRECTORY}/notifeePayloads.ts`),
+    readText(`${ADAPTER_DIRECTORY}/notifee.ts`),
     /smallIcon: "(\w+)"/g,
   );
 
