@@ -6,12 +6,17 @@ export function getButton(name: string | RegExp) {
   return screen.getByRole("button", { name });
 }
 
-export async function pressButton(
+export async function pressControl(
   user: UserEventInstance,
+  role: string,
   name: string | RegExp,
 ) {
-  await user.press(getButton(name));
+  await user.press(screen.getByRole(role, { name }));
   await advanceTime();
+}
+
+export function pressButton(user: UserEventInstance, name: string | RegExp) {
+  return pressControl(user, "button", name);
 }
 
 /** Arms the two-tap control named `name`, then confirms it. */
@@ -35,7 +40,12 @@ export function fillField(
   return user.paste(getField(label), text);
 }
 
-export async function openTab(user: UserEventInstance, name: string) {
-  await user.press(screen.getByRole("tab", { name }));
-  await advanceTime();
+export function openTab(user: UserEventInstance, name: string) {
+  return pressControl(user, "tab", name);
+}
+
+export async function openOrderMenuItem(user: UserEventInstance, name: string) {
+  await openTab(user, "Order");
+  await pressButton(user, "Running order options");
+  await pressButton(user, name);
 }

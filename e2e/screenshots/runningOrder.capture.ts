@@ -1,9 +1,9 @@
 import { capture } from "../support/capture";
 import { getButton } from "../support/controlSteps";
+import { STAGE_NAMES } from "../support/displaySteps";
 import { expect, test } from "../support/fixtures";
 import { dragSet, openOrderTab, openSet } from "../support/orderSteps";
 
-const STAGE_NAMES = ["Main Stage", "Forest Tent", "Harbour Stage"];
 const MINUTE_MS = 60_000;
 
 test("running order", async ({ api, openOperator }) => {

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { getButton, getField, openTab } from "./controlSteps";
+import { STAGE_NAMES } from "./displaySteps";
 
 const FIRST_WORDS = [
   "Velvet",
@@ -14,15 +15,13 @@ const FIRST_WORDS = [
 ];
 const SECOND_WORDS = ["Arcade", "Lanterns", "Cassette", "Radio", "Orchard"];
 
-const LINEUP_STAGE_NAMES = ["Main Stage", "Forest Tent", "Harbour Stage"];
-
 /** 40 acts of 40 minutes on 3 stages, hourly from 12:00 to past midnight, as artist, stage, start, end. */
 export function buildLineupRows(): string[][] {
   return Array.from({ length: 40 }, (_, index) => {
     const hour = String((12 + Math.floor(index / 3)) % 24).padStart(2, "0");
     return [
       `${FIRST_WORDS[index % 8]} ${SECOND_WORDS[index % 5]}`,
-      LINEUP_STAGE_NAMES[index % 3]!,
+      STAGE_NAMES[index % 3]!,
       `${hour}:00`,
       `${hour}:40`,
     ];

@@ -8,3 +8,5 @@ export const MIN_EXTENSION_SECONDS = 60;
 export const MAX_EXTENSION_SECONDS = 3600;
 export const UNDO_TIMEOUT_MS = 120_000;
 export const SCREEN_SILENCE_TIMEOUT_MS = 15_000;
+/** Of a sign-in code and of a pair code. */
+export const CODE_LIFETIME_MS = 600_000;

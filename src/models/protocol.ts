@@ -35,7 +35,6 @@ export type PairedScreen = Schemas["PairedScreen"];
 export type ReportSet = Schemas["ReportSet"];
 export type ReportStage = Schemas["ReportStage"];
 export type ScreenHelloAcknowledgement = Schemas["ScreenHelloAcknowledgement"];
-export type ScreenLink = Schemas["ScreenLink"];
 export type ScreenReport = Schemas["ScreenReport"];
 export type ScreenRole = Schemas["ScreenRole"];
 export type ScreenStatus = Schemas["ScreenStatus"];

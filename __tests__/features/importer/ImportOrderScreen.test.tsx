@@ -8,7 +8,12 @@ import {
   getInstant,
   SHOW_ID,
 } from "../../support/builders";
-import { advanceTime, renderApp } from "../../support/renderApp";
+import {
+  openOrderMenuItem,
+  pressButton,
+  pressControl,
+} from "../../support/controlSteps";
+import { renderApp } from "../../support/renderApp";
 
 const UPLOAD_ROUTE = `POST /shows/${SHOW_ID}/imports`;
 const APPLY_ROUTE = `${UPLOAD_ROUTE}/import-1/apply`;
@@ -56,43 +61,37 @@ async function openImport(overrides: Partial<ImportPreview> = {}) {
     appendTo: (form, fieldName) => form.append(fieldName, "rows"),
   };
 
-  async function press(name: string | RegExp, role = "button") {
-    await app.user.press(screen.getByRole(role, { name }));
-    await advanceTime();
-  }
-  await press("Order", "tab");
-  await press("Running order options");
-  await press("Import running order");
-  return { ...app, applyRequests, press };
+  await openOrderMenuItem(app.user, "Import running order");
+  return { ...app, applyRequests };
 }
 
 test("one tap does not apply an import", async () => {
-  const { applyRequests, press } = await openImport();
-  await press("Choose a file");
+  const { applyRequests, user } = await openImport();
+  await pressButton(user, "Choose a file");
 
-  await press("Apply 1 change");
+  await pressButton(user, "Apply 1 change");
 
   expect(applyRequests).toEqual([]);
 });
 
 test("missing sets are kept unless the operator chooses to delete them", async () => {
-  const { applyRequests, press } = await openImport({
+  const { applyRequests, user } = await openImport({
     missingSets: STAGE.sets,
   });
-  await press("Choose a file");
+  await pressButton(user, "Choose a file");
 
-  await press("Apply 1 change");
-  await press(/^Tap again/);
+  await pressButton(user, "Apply 1 change");
+  await pressButton(user, /^Tap again/);
 
   expect(applyRequests).toEqual([{ deleteMissingSets: false }]);
 });
 
 test("the armed button names the sets that it deletes", async () => {
-  const { press } = await openImport({ missingSets: STAGE.sets });
-  await press("Choose a file");
-  await press("Delete 1 missing set", "switch");
+  const { user } = await openImport({ missingSets: STAGE.sets });
+  await pressButton(user, "Choose a file");
+  await pressControl(user, "switch", "Delete 1 missing set");
 
-  await press("Apply 2 changes");
+  await pressButton(user, "Apply 2 changes");
 
   expect(
     screen.getByRole("button", { name: "Tap again: Also deletes 1 set" }),
@@ -105,9 +104,9 @@ test("rows with errors are shown first", async () => {
     change: "invalid",
     errors: ["Line 3: the set has zero length."],
   });
-  const { press } = await openImport({ rows: [buildRow(), invalidRow] });
+  const { user } = await openImport({ rows: [buildRow(), invalidRow] });
 
-  await press("Choose a file");
+  await pressButton(user, "Choose a file");
 
   expect(
     screen.getByText("Line 3: the set has zero length."),
@@ -115,7 +114,7 @@ test("rows with errors are shown first", async () => {
 });
 
 test("a revision opens on its changes across stages", async () => {
-  const { press } = await openImport({
+  const { user } = await openImport({
     rows: [
       buildRow({ change: "unchanged" }),
       buildRow({
@@ -128,54 +127,54 @@ test("a revision opens on its changes across stages", async () => {
     ],
   });
 
-  await press("Choose a file");
+  await pressButton(user, "Choose a file");
 
   expect(screen.getByText("Was Main Stage")).toBeOnTheScreen();
   expect(screen.queryByText("Dune Radio")).toBeNull();
 });
 
 test("a file of other days says why it has no rows", async () => {
-  const { press } = await openImport({
+  const { user } = await openImport({
     rows: [],
     otherDayRowCount: 12,
     needsStage: true,
   });
 
-  await press("Choose a file");
+  await pressButton(user, "Choose a file");
 
   expect(screen.getByText(/^12 rows belong to other days/)).toBeOnTheScreen();
 });
 
 test("a file past the limit is refused without an upload", async () => {
-  const { adapters, server, press } = await openImport();
+  const { adapters, server, user } = await openImport();
   adapters.files.fileToPick!.sizeBytes = 5 * 1024 * 1024 + 1;
 
-  await press("Choose a file");
+  await pressButton(user, "Choose a file");
 
   expect(screen.getByText(/limit of 5 MiB/)).toBeOnTheScreen();
   expect(server.requestLog).not.toContain(UPLOAD_ROUTE);
 });
 
 test("pasted rows survive a refusal", async () => {
-  const { server, user, press } = await openImport();
+  const { server, user } = await openImport();
   server.routes[UPLOAD_ROUTE] = () => ({
     error: { code: "invalid_input", message: "There is no artist column." },
   });
   await user.paste(screen.getByLabelText("Or paste rows"), "Who,When");
 
-  await press("Preview pasted rows");
+  await pressButton(user, "Preview pasted rows");
 
   expect(screen.getByText("There is no artist column.")).toBeOnTheScreen();
   expect(screen.getByDisplayValue("Who,When")).toBeOnTheScreen();
 });
 
 test("an apply with no answer keeps the preview", async () => {
-  const { server, press } = await openImport();
-  await press("Choose a file");
+  const { server, user } = await openImport();
+  await pressButton(user, "Choose a file");
   delete server.routes[APPLY_ROUTE];
 
-  await press("Apply 1 change");
-  await press(/^Tap again/);
+  await pressButton(user, "Apply 1 change");
+  await pressButton(user, /^Tap again/);
 
   expect(screen.getByText(/^Can’t reach the server/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Apply 1 change" })).toBeEnabled();

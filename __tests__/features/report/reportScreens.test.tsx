@@ -2,8 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import type { ReportSet, ShowReport } from "../../../src/models/protocol";
 import { buildShow, buildSnapshot, SHOW_ID } from "../../support/builders";
+import { openOrderMenuItem, pressButton } from "../../support/controlSteps";
 import type { Routes } from "../../support/fakeServer/createFakeHttp";
-import { advanceTime, renderApp } from "../../support/renderApp";
+import { renderApp } from "../../support/renderApp";
 import {
   buildActivityEntry,
   buildReportSet,
@@ -18,14 +19,8 @@ async function openMenuItem(itemName: string, routes: Routes) {
     [`${SHOW_ROUTE}/snapshot`]: () => snapshot,
   });
 
-  async function press(name: string, role = "button") {
-    await app.user.press(screen.getByRole(role, { name }));
-    await advanceTime();
-  }
-  await press("Order", "tab");
-  await press("Running order options");
-  await press(itemName);
-  return { ...app, press };
+  await openOrderMenuItem(app.user, itemName);
+  return app;
 }
 
 function openReport(sets: ReportSet[], routes: Routes = {}) {
@@ -57,11 +52,11 @@ test("a skipped set does not count as played", async () => {
 });
 
 test("an export is shared with a safe name and a byte order mark", async () => {
-  const { adapters, press } = await openReport([buildReportSet()], {
+  const { adapters, user } = await openReport([buildReportSet()], {
     [`${SHOW_ROUTE}/report.csv`]: () => "Stage",
   });
 
-  await press("Export the report as CSV");
+  await pressButton(user, "Export the report as CSV");
 
   expect(adapters.files.shared).toEqual([
     { name: "Day 1 2 report.csv", content: "\uFEFFStage" },
@@ -69,15 +64,15 @@ test("an export is shared with a safe name and a byte order mark", async () => {
 });
 
 test("a failed export says so", async () => {
-  const { press } = await openReport([buildReportSet()]);
+  const { user } = await openReport([buildReportSet()]);
 
-  await press("Export the running order as CSV");
+  await pressButton(user, "Export the running order as CSV");
 
   expect(screen.getByText(/^The export failed/)).toBeOnTheScreen();
 });
 
 test("older activity loads on request", async () => {
-  const { press } = await openMenuItem("Activity", {
+  const { user } = await openMenuItem("Activity", {
     [`${SHOW_ROUTE}/activity`]: ({ params }) =>
       params.cursor
         ? {
@@ -87,7 +82,7 @@ test("older activity loads on request", async () => {
         : { entries: [buildActivityEntry()], nextCursor: "page-2" },
   });
 
-  await press("Show older");
+  await pressButton(user, "Show older");
 
   expect(screen.getByText("Started Halcyon")).toBeOnTheScreen();
 });

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { useAppServices } from "../../../hooks/useAppServices";
 import { useToast } from "../../../hooks/useToast";
-import { MINUTE_MS, SECOND_MS } from "../../../models/instant";
+import { SECOND_MS } from "../../../models/instant";
+import { CODE_LIFETIME_MS } from "../../../models/limits";
 import { isRetryable, type SignInFailure } from "../signInFailure";
 import { useSecondsUntil } from "./useSecondsUntil";
 import { useSignInRequest } from "./useSignInRequest";
 
-const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const RESEND_DELAY_MS = 30 * SECOND_MS;
 
 /** `initialSentAtMs` is undefined when the code was requested at an unknown time. */

@@ -16,9 +16,7 @@ import {
   formatCountdown,
   getRemainingSeconds,
 } from "../../../models/countdown";
-import { MINUTE_MS } from "../../../models/instant";
-
-const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+import { CODE_LIFETIME_MS } from "../../../models/limits";
 
 interface Props {
   code: string;
