@@ -1,4 +1,5 @@
 import { pendingActionsAtom } from "../../../src/core/state/queue";
+import { MEMBER } from "../../support/builders";
 import type { TestDevice } from "../../support/createTestDevice";
 import {
   advanceTime,
@@ -80,4 +81,32 @@ test("an invalid entry does not discard the other queued actions", async () => {
   expect(operator.read(pendingActionsAtom)).toMatchObject([
     { payload: { command: "start" } },
   ]);
+});
+
+describe("after a launch with an unreadable keychain", () => {
+  beforeEach(async () => {
+    const { secureStorage } = operator.adapters;
+    const { read } = secureStorage;
+    secureStorage.read = () => Promise.reject(new Error("I/O error"));
+    await operator.relaunch();
+    secureStorage.read = read;
+    operator.uplink.restore();
+  });
+
+  async function signInAs(email: string) {
+    await operator.services.session.signIn(email, "000000");
+    await advanceTime(RECONNECT_MS);
+  }
+
+  test("the queue is sent when the same member signs in", async () => {
+    await signInAs(MEMBER.email);
+    expect(show.getServerSet().state).toBe("running");
+  });
+
+  test("the queue is not sent when another member signs in", async () => {
+    const email = "theo@northlight.example";
+    show.server.members.push({ ...MEMBER, id: "member-theo", email });
+    await signInAs(email);
+    expect(show.getServerSet().state).toBe("pending");
+  });
 });

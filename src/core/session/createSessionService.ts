@@ -44,6 +44,14 @@ export interface SessionService {
   onUnauthorized(token: string, refusal: ApiErrorBody): void;
 }
 
+function isSameMember(first: ActiveSession, second: ActiveSession): boolean {
+  return (
+    first.kind === "member" &&
+    second.kind === "member" &&
+    first.member.id === second.member.id
+  );
+}
+
 export function createSessionService(
   { adapters, store }: CoreContext,
   getApi: () => Api,
@@ -89,8 +97,11 @@ export function createSessionService(
     session: ActiveSession,
   ): Promise<void> {
     disconnect();
-    // Nothing that an interrupted sign-out left behind is ever sent as this session.
-    await hooks.eraseOrganizationData();
+    // A session is still stored if the keychain was unreadable at launch. Its member keeps the queue.
+    // Otherwise, nothing that an interrupted sign-out left behind is ever sent as this session.
+    const stored = await storedSession.read();
+    if (!stored || !isSameMember(stored.session, session))
+      await hooks.eraseOrganizationData();
     await storedSession.write({ token, session });
     activateSession(token, session);
   }
