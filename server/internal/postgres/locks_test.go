@@ -1,15 +1,21 @@
 package postgres_test
 
 import (
+	"context"
 	"net/http"
 	"slices"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"setcall/server/internal/api"
 	"setcall/server/internal/apierror"
+	"setcall/server/internal/instant"
+	"setcall/server/internal/postgres"
 	"setcall/server/internal/servertest"
+	"setcall/server/internal/sockettest"
 )
 
 // beginTentRemoval blocks the removal of "Tent" between its reads and its
@@ -81,4 +87,32 @@ func TestShowDeletionAndKeyReplacementDoNotDeadlock(t *testing.T) {
 
 	(<-deletions).RequireStatus(t, http.StatusNoContent)
 	(<-revocations).RequireStatus(t, http.StatusNoContent)
+}
+
+func TestReconnectingScreensLeaveAPoolConnectionForActions(t *testing.T) {
+	f := createShowFixture(t)
+	screen := f.pairMonitor(f.mainID)
+	store, err := postgres.Open(t.Context(), f.Settings.DatabaseURL)
+	require.NoError(t, err)
+	t.Cleanup(store.Close)
+	poolSize := int(store.Pool().Config().MaxConns)
+	unlock := f.HoldLock(t, `LOCK TABLE cues`)
+	var hellos errgroup.Group
+	for range 10 * poolSize {
+		hellos.Go(func() error {
+			_, err := store.GetScreenHello(t.Context(), screen.ID)
+			return err
+		})
+	}
+	f.WaitUntilBlocked(t, poolSize-1)
+	ctx, cancel := context.WithTimeout(t.Context(), sockettest.Timeout)
+	defer cancel()
+
+	_, err = store.RaiseEmergency(ctx, postgres.Actor{OrganizationID: f.member.OrganizationID, ID: f.member.ID}, api.EmergencyRaise{
+		ActionID: uuid.New(), IssuedAt: instant.Now(), ShowID: f.showID, EmergencyID: uuid.New(), Text: "Lightning",
+	})
+
+	unlock()
+	require.NoError(t, hellos.Wait())
+	require.NoError(t, err)
 }

@@ -39,11 +39,7 @@ func (s *Store) RefundRateLimits(ctx context.Context, limits []RateLimit) error 
 // that need no token and wait on each other's counters, so a flood of them
 // would otherwise take every pool connection from a running show.
 func (s *Store) withRateLimitTransaction(ctx context.Context, operation func(tx pgx.Tx) error) error {
-	if err := s.rateLimitSemaphore.Acquire(ctx, 1); err != nil {
-		return err
-	}
-	defer s.rateLimitSemaphore.Release(1)
-	return s.withTransaction(ctx, operation)
+	return withSemaphore(ctx, s.rateLimitSemaphore, func() error { return s.withTransaction(ctx, operation) })
 }
 
 // consumeRateLimits locks the counters until tx ends. Callers that share keys

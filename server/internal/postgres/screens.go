@@ -51,7 +51,9 @@ func getPairedScreen(ctx context.Context, tx pgx.Tx, screenID uuid.UUID) (api.Pa
 // GetScreenOrganizationID returns apierror.Unauthorized once the screen is unpaired.
 func (s *Store) GetScreenOrganizationID(ctx context.Context, screenID uuid.UUID) (uuid.UUID, error) {
 	var organizationID uuid.UUID
-	err := s.pool.QueryRow(ctx, `SELECT org_id FROM paired_screens WHERE id = $1`, screenID).Scan(&organizationID)
+	err := withSemaphore(ctx, s.screenReadSemaphore, func() error {
+		return s.pool.QueryRow(ctx, `SELECT org_id FROM paired_screens WHERE id = $1`, screenID).Scan(&organizationID)
+	})
 	return organizationID, replaceNoRows(err, errScreenUnpaired)
 }
 

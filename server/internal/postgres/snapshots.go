@@ -118,12 +118,13 @@ func (s *Store) GetScreenHello(ctx context.Context, screenID uuid.UUID) (api.Scr
 	var hello api.ScreenHelloAcknowledgement
 	var screen *api.PairedScreen
 	var rows snapshotRows
-	err := s.readConsistently(ctx, func(reads *pgx.Batch) {
+	queueReads := func(reads *pgx.Batch) {
 		queueOptionalRow(reads, &screen, scanPairedScreen, pairedScreenQuery+` WHERE sc.id = $1`, screenID)
 		queueOptionalRow(reads, &rows.show, scanShow, showQuery+` WHERE id = `+showOfScreenSQL, screenID)
 		rows.queueContentReads(reads, screenScope, screenID)
 		queueRows(reads, &hello.HelpRequests, scanHelpRequest, getHelpInboxSQL(`screen_id = $1`, screenResolvedHelpRequestCount), screenID)
-	})
+	}
+	err := withSemaphore(ctx, s.screenReadSemaphore, func() error { return s.readConsistently(ctx, queueReads) })
 	if err != nil {
 		return hello, fmt.Errorf("read state of screen %s: %w", screenID, err)
 	}

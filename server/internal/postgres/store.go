@@ -21,6 +21,9 @@ const defaultConnectTimeout = 5 * time.Second
 type Store struct {
 	pool               *pgxpool.Pool
 	rateLimitSemaphore *semaphore.Weighted
+	// screenReadSemaphore admits one read fewer than the pool has connections. Screens
+	// reconnect all at once, and an action would otherwise queue behind all of them.
+	screenReadSemaphore *semaphore.Weighted
 }
 
 // Open connects to the database at databaseURL.
@@ -49,7 +52,11 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 		}
 		return nil, fmt.Errorf("DATABASE_URL: %w", err)
 	}
-	return &Store{pool: pool, rateLimitSemaphore: semaphore.NewWeighted(1)}, nil
+	return &Store{
+		pool:                pool,
+		rateLimitSemaphore:  semaphore.NewWeighted(1),
+		screenReadSemaphore: semaphore.NewWeighted(max(1, int64(poolConfig.MaxConns)-1)),
+	}, nil
 }
 
 // Pool returns the connection pool.
@@ -65,6 +72,15 @@ func (s *Store) Close() {
 // withTransaction commits if operation returns nil, and rolls back otherwise.
 func (s *Store) withTransaction(ctx context.Context, operation func(tx pgx.Tx) error) error {
 	return pgx.BeginFunc(ctx, s.pool, operation)
+}
+
+// withSemaphore runs operation while it holds one unit of limit.
+func withSemaphore(ctx context.Context, limit *semaphore.Weighted, operation func() error) error {
+	if err := limit.Acquire(ctx, 1); err != nil {
+		return err
+	}
+	defer limit.Release(1)
+	return operation()
 }
 
 // hasErrorCode reports whether err is a PostgreSQL error with the SQLSTATE code.
