@@ -4,6 +4,8 @@ import (
 	"log/slog"
 	"net/http"
 	"net/http/httptest"
+	"runtime"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -58,20 +60,49 @@ func TestUnpairingClosesTheScreensSocket(t *testing.T) {
 	requireUnauthorized(t, f.URL, screen.Token, api.UnauthorizedReasonUnpaired)
 }
 
-func TestOpenSocketRenewsItsSession(t *testing.T) {
-	server := servertest.Start(t)
-	member := server.SignInNewMember(t)
+// startSocketServer starts an endpoint of its own on server's database.
+func startSocketServer(t *testing.T, server *servertest.Server, sessionRenewalInterval time.Duration) *realtime.Server {
+	t.Helper()
 	spec, err := api.GetSpec()
 	require.NoError(t, err)
 	logger := slog.New(slog.DiscardHandler)
 	sockets, err := realtime.Start(t.Context(), realtime.Dependencies{
 		Store: server.Store, Spec: spec, Logger: logger,
 		Auth:                   auth.NewService(server.Store, nil, logger, server.Settings.TokenSecret),
-		SessionRenewalInterval: 10 * time.Millisecond,
+		SessionRenewalInterval: sessionRenewalInterval,
 	})
 	require.NoError(t, err)
 	t.Cleanup(sockets.Shutdown)
-	httpServer := httptest.NewServer(sockets)
+	return sockets
+}
+
+func TestOpenSocketDoesNotRetainItsResponseWriter(t *testing.T) {
+	server := servertest.Start(t)
+	sockets := startSocketServer(t, server, time.Hour)
+	var isCollected atomic.Bool
+	httpServer := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		trackedWriter := &struct {
+			http.ResponseWriter
+			http.Hijacker
+		}{writer, writer.(http.Hijacker)}
+		runtime.AddCleanup(trackedWriter, isCollected.Store, true)
+		sockets.ServeHTTP(trackedWriter, request)
+	}))
+	t.Cleanup(httpServer.Close)
+
+	client := sockettest.Connect(t, httpServer.URL, server.SignInNewMember(t).Token)
+
+	require.Eventually(t, func() bool {
+		runtime.GC()
+		return isCollected.Load()
+	}, sockettest.Timeout, 10*time.Millisecond)
+	sockettest.Request[any](t, client, "clock.sync", JSON{})
+}
+
+func TestOpenSocketRenewsItsSession(t *testing.T) {
+	server := servertest.Start(t)
+	member := server.SignInNewMember(t)
+	httpServer := httptest.NewServer(startSocketServer(t, server, 10*time.Millisecond))
 	t.Cleanup(httpServer.Close)
 	sockettest.Connect(t, httpServer.URL, member.Token)
 

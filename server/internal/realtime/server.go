@@ -108,11 +108,6 @@ func newSocketIOServer() *socket.Server {
 	return socket.NewServer(nil, options)
 }
 
-// ServeHTTP upgrades a request to /socket.io/.
-func (s *Server) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
-	s.handler.ServeHTTP(writer, request)
-}
-
 // IsListening reports whether the LISTEN connection is up.
 func (s *Server) IsListening() bool {
 	return s.hub.isAccepting()
