@@ -12,7 +12,9 @@ import (
 	"slices"
 	"time"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/prometheus/client_golang/prometheus/promhttp"
+	"golang.org/x/sync/errgroup"
 
 	"setcall/server/internal/api"
 	"setcall/server/internal/auth"
@@ -78,6 +80,14 @@ func (s *Server) deferStop(stop func()) {
 }
 
 func (s *Server) startParts(ctx context.Context, settings config.Server) error {
+	// Parsing the spec takes about as long as connecting to PostgreSQL, so the two overlap.
+	var spec *openapi3.T
+	var specLoader errgroup.Group
+	specLoader.Go(func() (err error) {
+		spec, err = api.GetSpec()
+		return err
+	})
+
 	mailer, err := mail.NewMailer(settings.Mail)
 	if err != nil {
 		return err
@@ -95,10 +105,6 @@ func (s *Server) startParts(ctx context.Context, settings config.Server) error {
 	if err := os.MkdirAll(settings.UploadDirectory, 0o700); err != nil {
 		return fmt.Errorf("UPLOAD_DIRECTORY: %w", err)
 	}
-	spec, err := api.GetSpec()
-	if err != nil {
-		return fmt.Errorf("load embedded openapi.yaml: %w", err)
-	}
 	s.deferStop(jobs.Start(s.logger, jobInterval,
 		jobs.Job{Name: "delete expired credentials", Run: store.DeleteExpiredCredentials},
 		jobs.Job{Name: "delete old imports", Run: func(ctx context.Context) error {
@@ -108,6 +114,9 @@ func (s *Server) startParts(ctx context.Context, settings config.Server) error {
 		jobs.Job{Name: "clear old emergencies", Run: store.ClearOldEmergencies},
 	))
 	registry := newMetricsRegistry(store.Pool())
+	if err := specLoader.Wait(); err != nil {
+		return fmt.Errorf("load embedded openapi.yaml: %w", err)
+	}
 	authService := auth.NewService(store, mailer, s.logger, settings.TokenSecret)
 	sockets, err := s.startSockets(ctx, realtime.Dependencies{Store: store, Auth: authService, Spec: spec, Logger: s.logger}, registry)
 	if err != nil {
