@@ -35,7 +35,8 @@ func (i Instant) String() string {
 
 // MarshalJSON writes the format of String.
 func (i Instant) MarshalJSON() ([]byte, error) {
-	return []byte(`"` + i.String() + `"`), nil
+	encoded := append(make([]byte, 0, len(layout)), '"')
+	return append(i.UTC().AppendFormat(encoded, layout), '"'), nil
 }
 
 // UnmarshalJSON reads RFC 3339 with any offset and precision.
