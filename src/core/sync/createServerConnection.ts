@@ -1,14 +1,20 @@
 import type { ServerEvent } from "../../models/applyEvent";
 import type { ApiErrorBody } from "../../models/protocol";
-import type { ServerSocket } from "../adapters/ServerGateway";
+import type { ServerGateway, ServerSocket } from "../adapters/ServerGateway";
 import { parseErrorBody } from "../api/ApiError";
-import type { CoreContext } from "../CoreContext";
+import type { Store } from "../CoreContext";
 import { logError } from "../logError";
 import { connectionAtom } from "../state/connection";
 
 const HANDSHAKE_TIMEOUT_MS = 10_000;
 const MIN_BACKOFF_MS = 250;
 const MAX_BACKOFF_MS = 3000;
+
+/** The part of `CoreContext` that a connection uses. */
+export interface ConnectionContext {
+  adapters: { server: ServerGateway };
+  store: Store;
+}
 
 interface ConnectionHandlers {
   /** The connection counts as online once this resolves. */
@@ -37,7 +43,7 @@ export interface ServerConnection {
 
 /** Keeps one socket open for a token, with backoff and jitter between attempts. */
 export function createServerConnection(
-  { adapters, store }: CoreContext,
+  { adapters, store }: ConnectionContext,
   handlers: ConnectionHandlers,
 ): ServerConnection {
   let token: string | null = null;
