@@ -231,11 +231,6 @@ func (c *Client) ListEventNames() []string {
 	return names
 }
 
-// Closed returns a channel that is closed when the connection is.
-func (c *Client) Closed() <-chan struct{} {
-	return c.closed
-}
-
 // Close closes the TCP connection and waits for the reader.
 func (c *Client) Close() {
 	_ = c.connection.Close() // The server may have closed it already.

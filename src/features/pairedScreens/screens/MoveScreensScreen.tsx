@@ -1,5 +1,4 @@
 import { useMutation } from "@tanstack/react-query";
-import { format, parseISO } from "date-fns";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -18,6 +17,7 @@ import { showAtom } from "../../../core/state/show";
 import { useAppServices } from "../../../hooks/useAppServices";
 import { useShows } from "../../../hooks/useShows";
 import { useToast } from "../../../hooks/useToast";
+import { formatShowDate } from "../../../models/calendarDate";
 import type { RootScreenProps } from "../../../navigation/types";
 
 /** Moves another show's screens to the open show's stages of the same name. */
@@ -75,10 +75,7 @@ export function MoveScreensScreen({
                 {show.name}
               </AppText>
               <AppText tone={show.isLive ? "warning" : "muted"}>
-                {[
-                  format(parseISO(show.date), "EEE d MMMM"),
-                  show.isLive && t("move.isLive"),
-                ]
+                {[formatShowDate(show.date), show.isLive && t("move.isLive")]
                   .filter(Boolean)
                   .join(" · ")}
               </AppText>

@@ -1,4 +1,3 @@
-import { format, parseISO } from "date-fns";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
@@ -9,6 +8,7 @@ import { TabScreen } from "../../../components/TabScreen";
 import { showAtom, stagesAtom } from "../../../core/state/show";
 import { useKeepAwake } from "../../../hooks/useKeepAwake";
 import { useZoneLabel } from "../../../hooks/useZoneLabel";
+import { formatShowDate } from "../../../models/calendarDate";
 import { isLive } from "../../../models/stageSets";
 import type { TabScreenProps } from "../../../navigation/types";
 import { StageGrid } from "../components/StageGrid";
@@ -35,11 +35,7 @@ export function RunScreen({ navigation, route }: TabScreenProps<"Run">) {
     <TabScreen
       title={show.name}
       isLive={hasLiveSet}
-      subtitle={[
-        hasLiveSet && t("live"),
-        format(parseISO(show.date), "EEE d MMMM"),
-        zoneLabel,
-      ]
+      subtitle={[hasLiveSet && t("live"), formatShowDate(show.date), zoneLabel]
         .filter(Boolean)
         .join(" · ")}
       actions={
