@@ -34,6 +34,8 @@ export interface ButtonProps {
   isCompact?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Outlines the button, so that its fill is not the only sign of the state. */
+  isSelected?: boolean;
   /** Truncates a label that contains user text. */
   numberOfLines?: number;
   /** Defaults to `label`. */
@@ -52,6 +54,7 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isLoading = false,
+  isSelected,
   numberOfLines,
   accessibilityLabel = label,
   accessibilityHint,
@@ -67,6 +70,7 @@ export function Button({
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
+      aria-selected={isSelected}
       accessibilityHint={accessibilityHint}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
@@ -83,6 +87,15 @@ export function Button({
       {variant === "outlined" && (
         <View
           style={[styles.outline, { borderColor: colors.outlineVariant }]}
+        />
+      )}
+      {isSelected && (
+        <View
+          style={[
+            styles.outline,
+            styles.selected,
+            { borderColor: colors.primary },
+          ]}
         />
       )}
       {isLoading && <ActivityIndicator aria-hidden size={20} color={color} />}
@@ -119,5 +132,6 @@ const styles = StyleSheet.create({
     inset: 0,
     position: "absolute",
   },
+  selected: { borderWidth: 2 },
   label: { flexShrink: 1, textAlign: "center" },
 });

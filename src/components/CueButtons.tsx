@@ -30,6 +30,7 @@ export function CueButtons<Kind extends CueKind>({
 
   function getButtonProps(kind: CueKind) {
     const sharedProps = { label: t(`kind.${kind}`), icon: CUE_ICONS[kind] };
+    const isSelected = kind === cueInForce?.kind;
     return kind === "clear"
       ? ({
           ...sharedProps,
@@ -38,7 +39,8 @@ export function CueButtons<Kind extends CueKind>({
         } as const)
       : ({
           ...sharedProps,
-          variant: kind === cueInForce?.kind ? "tonal" : "neutral",
+          isSelected,
+          variant: isSelected ? "tonal" : "neutral",
           targetKey,
         } as const);
   }

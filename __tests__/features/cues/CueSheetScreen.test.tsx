@@ -76,6 +76,14 @@ it("sends nothing on one tap", async () => {
   expect(getActiveCue()).toBeNull();
 });
 
+it("marks only the active cue's button as selected", async () => {
+  const { user } = await renderSheet();
+  await pressTwice(user, "Wrap up");
+  expect(screen.getByRole("button", { selected: true })).toHaveAccessibleName(
+    "Wrap up",
+  );
+});
+
 it("addresses a text cue to the live set", async () => {
   const { getActiveCue, stage, user } = await renderSheet();
   await pressTwice(user, "Wrap up");

@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { sizes, spacing } from "../../../app/spacing";
 import { Button } from "../../../components/Button";
 import { TwoTapButton } from "../../../components/TwoTapButton";
 import type { EmergencyForm } from "../hooks/useEmergencyForm";
@@ -21,6 +23,7 @@ export function SendEmergencyButton({ form, onInvalid }: Props) {
     icon: "alert-octagon",
     variant: "emergency",
     numberOfLines: 2,
+    style: styles.button,
   } as const;
   return form.isValid ? (
     <TwoTapButton
@@ -34,3 +37,11 @@ export function SendEmergencyButton({ form, onInvalid }: Props) {
     <Button {...appearance} onPress={onInvalid} />
   );
 }
+
+const styles = StyleSheet.create({
+  // The armed button has three lines of text above its timeout bar.
+  button: {
+    minHeight: sizes.control + spacing.sm,
+    paddingHorizontal: spacing.base,
+  },
+});

@@ -33,6 +33,8 @@ export function HelpRequestCard({ request }: Props) {
   const elapsed = useElapsedText(request.createdAt);
   const { id, state, reason, stageName, screenName, artist } = request;
   const [icon, tone] = STATE_STYLES[state];
+  // Every card's buttons have the same labels, so the hint identifies the request.
+  const accessibilityHint = `${reason}, ${stageName}`;
   const updateRequest = (nextState: HelpRequestState) =>
     sendAction({
       name: "help.update",
@@ -58,6 +60,7 @@ export function HelpRequestCard({ request }: Props) {
             <Button
               variant="primary"
               label={t("acknowledge")}
+              accessibilityHint={accessibilityHint}
               onPress={() => updateRequest("acknowledged")}
             />
           ) : (
@@ -70,6 +73,7 @@ export function HelpRequestCard({ request }: Props) {
           {state !== "resolved" && (
             <Button
               label={t("resolve")}
+              accessibilityHint={accessibilityHint}
               onPress={() => updateRequest("resolved")}
             />
           )}
