@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
 import { SHOW_ID } from "../../support/builders";
@@ -26,6 +27,20 @@ it("reports the cue that it has drawn", async () => {
   expect(server.getScreen(pairedScreen.id)?.report?.content.cue?.kind).toBe(
     "wrap_up",
   );
+});
+
+it("announces a cue to screen readers", async () => {
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+  const { sendCue } = await renderDisplay();
+  await sendCue("final_song");
+  expect(announce).toHaveBeenLastCalledWith("Final song");
+});
+
+it("announces an emergency to screen readers", async () => {
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+  const { raiseEmergency } = await renderDisplay();
+  await raiseEmergency("Gate two is closed.");
+  expect(announce).toHaveBeenLastCalledWith("Emergency: Gate two is closed.");
 });
 
 describe("in the background", () => {

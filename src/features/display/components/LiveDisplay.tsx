@@ -11,6 +11,7 @@ import type { ScreenDetails } from "../../../core/state/session";
 import { useLayoutSize } from "../../../hooks/useLayoutSize";
 import { isBlackedOut } from "../../../models/displayContent";
 import type { DisplayContent } from "../../../models/protocol";
+import { useMessageAnnouncement } from "../hooks/useMessageAnnouncement";
 import { HelpButton } from "./HelpButton";
 import { LeaveGesture } from "./LeaveGesture";
 import { LinkLostMark } from "./LinkLostMark";
@@ -36,6 +37,7 @@ export function LiveDisplay({
 }: Props) {
   const { size, onLayout } = useLayoutSize();
   const [tapCount, setTapCount] = useState(0);
+  useMessageAnnouncement(content);
 
   useEffect(() => {
     if (tapCount === 0) return;
