@@ -16,6 +16,8 @@ interface Props {
   trailing?: ReactNode;
   /** Set on a row that shows or hides content. */
   isExpanded?: boolean;
+  /** Set on a row of a single-choice list. */
+  isSelected?: boolean;
   onPress?(): void;
 }
 
@@ -26,6 +28,7 @@ export function ListRow({
   icon,
   trailing,
   isExpanded,
+  isSelected,
   onPress,
 }: Props) {
   const { colors } = useAppTheme();
@@ -47,6 +50,7 @@ export function ListRow({
     <Touchable
       aria-label={title}
       aria-expanded={isExpanded}
+      aria-selected={isSelected}
       accessibilityHint={description}
       onPress={() => onPress()}
       style={rowStyle}

@@ -78,6 +78,21 @@ test("a new show takes its creator's time zone", async () => {
   expect(getButton("Time zone: Los Angeles")).toBeOnTheScreen();
 });
 
+test("the time zone list marks the show's zone as selected", async () => {
+  const { user } = await renderApp({
+    arrange({ adapters }) {
+      adapters.locale.getTimeZone = () => "America/Los_Angeles";
+    },
+  });
+  await pressButton(user, "New show");
+
+  await pressButton(user, "Time zone: Los Angeles");
+
+  expect(screen.getByRole("button", { selected: true })).toHaveAccessibleName(
+    "Los Angeles",
+  );
+});
+
 test("a failed create keeps the form", async () => {
   const { uplink, user } = await renderApp();
   await pressButton(user, "New show");

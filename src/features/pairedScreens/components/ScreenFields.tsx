@@ -26,6 +26,14 @@ export function ScreenFields({
   const { t } = useTranslation("pairedScreens");
   return (
     <>
+      <TextField
+        label={t("field.name")}
+        value={values.name}
+        onChangeText={(name) => onChange({ name })}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
+        error={nameError}
+        returnKeyType="done"
+      />
       <View>
         <SectionLabel>{t("field.stage")}</SectionLabel>
         <ChoiceChips
@@ -56,14 +64,6 @@ export function ScreenFields({
         />
         <AppText tone="muted">{t(`roleHint.${values.role}`)}</AppText>
       </View>
-      <TextField
-        label={t("field.name")}
-        value={values.name}
-        onChangeText={(name) => onChange({ name })}
-        maxLength={MAX_SHORT_TEXT_LENGTH}
-        error={nameError}
-        returnKeyType="done"
-      />
     </>
   );
 }

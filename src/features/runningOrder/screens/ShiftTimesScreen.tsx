@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { ChoiceChips } from "../../../components/ChoiceChips";
 import { ListRow } from "../../../components/ListRow";
+import { SectionLabel } from "../../../components/SectionLabel";
 import { Sheet } from "../../../components/Sheet";
 import { TwoTapButton } from "../../../components/TwoTapButton";
 import { stagesAtom } from "../../../core/state/show";
@@ -72,8 +73,9 @@ export function ShiftTimesScreen({
         />
       }
     >
-      <View>
-        {stages.length > 1 && (
+      {stages.length > 1 && (
+        <View>
+          <SectionLabel>{t("shift.scope")}</SectionLabel>
           <ChoiceChips
             isScrollable
             label={t("shift.scope")}
@@ -84,7 +86,10 @@ export function ShiftTimesScreen({
             value={scopeId}
             onChange={setScopeId}
           />
-        )}
+        </View>
+      )}
+      <View>
+        <SectionLabel>{t("shift.direction")}</SectionLabel>
         <ChoiceChips
           label={t("shift.direction")}
           options={DIRECTIONS.map((value) => ({

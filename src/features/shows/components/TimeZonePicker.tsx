@@ -60,6 +60,7 @@ export function TimeZonePicker({ value, onSelect, onClose }: Props) {
               <ListRow
                 title={getZoneCity(timeZone)}
                 description={description}
+                isSelected={timeZone === value}
                 trailing={
                   timeZone === value && (
                     <Icon name="check" color={colors.primary} />
