@@ -44,7 +44,7 @@ export function ActionQueueScreen() {
       ))}
       {releasedActions.length > 0 && (
         <View>
-          <SectionLabel>
+          <SectionLabel role="heading">
             {t("waiting", { count: releasedActions.length })}
           </SectionLabel>
           {releasedActions.map((action) => (

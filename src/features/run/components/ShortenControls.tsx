@@ -38,7 +38,7 @@ export function ShortenControls({ set }: Props) {
 
   return (
     <View style={styles.section}>
-      <SectionLabel>{t("adjust.shortenLabel")}</SectionLabel>
+      <SectionLabel role="heading">{t("adjust.shortenLabel")}</SectionLabel>
       <View style={layoutStyles.buttonRow}>
         {SHORTEN_MINUTES.map((minutes) => {
           const fields = getShortenFields(set, minutes * 60);

@@ -48,7 +48,7 @@ export function MoveToStage({ showId, set, isDisabled, onClose }: Props) {
   }
   return (
     <View style={styles.section}>
-      <SectionLabel>{t("setActions.moveTitle")}</SectionLabel>
+      <SectionLabel role="heading">{t("setActions.moveTitle")}</SectionLabel>
       <View style={styles.stages}>
         {otherStages.map((stage) => (
           <TwoTapButton

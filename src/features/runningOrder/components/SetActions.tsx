@@ -42,7 +42,7 @@ export function SetActions({ stage, set, hasEdits, onClose }: Props) {
 
   return (
     <View style={styles.section}>
-      <SectionLabel>{t("setActions.title")}</SectionLabel>
+      <SectionLabel role="heading">{t("setActions.title")}</SectionLabel>
       {isPending(set) && pendingSetIds.length > 1 && (
         <View style={layoutStyles.buttonRow}>
           <Button

@@ -120,7 +120,7 @@ export function StageListEditor({
 
   return (
     <View style={styles.list}>
-      <SectionLabel>{t("form.stages")}</SectionLabel>
+      <SectionLabel role="heading">{t("form.stages")}</SectionLabel>
       {stages.map(renderStage)}
       {stages.length < MAX_STAGE_COUNT ? (
         <Button
