@@ -83,32 +83,35 @@ func TestFloodFromOneSocketIsDroppedWithoutAffectingOthers(t *testing.T) {
 }
 
 func TestFloodOfRefusedHandshakesIsDropped(t *testing.T) {
-	p := startCluster(t, 1).operatorProcess
-	for index, packet := range []string{`40{"token":"invalid"}`, `40/other,`} {
-		connection, err := sockettest.DialWebSocket(p.getURL())
-		require.NoError(t, err)
+	runOnEachTopology(t, func(t *testing.T, c *cluster) {
+		p := c.operatorProcess
+		for index, packet := range []string{`40{"token":"invalid"}`, `40/other,`} {
+			connection, err := sockettest.DialWebSocket(p.getURL())
+			require.NoError(t, err)
 
-		writeUntilDropped(t, connection, packet)
+			writeUntilDropped(t, connection, packet)
 
-		require.NoError(t, connection.Close())
-		waitUntil(t, "the limit is logged", func() bool { return strings.Count(p.getLog(), "inbound backlog") == index+1 })
-	}
-	requireBoundedHeap(t, p)
+			require.NoError(t, connection.Close())
+			waitUntil(t, "the limit is logged", func() bool { return strings.Count(p.getLog(), "inbound backlog") == index+1 })
+		}
+		requireBoundedHeap(t, p)
+	})
 }
 
 func TestFloodBehindABlockedActionIsDropped(t *testing.T) {
-	c := startCluster(t, 1)
-	flooder := dialWithoutReading(t, c.operatorProcess, c.member.Token)
-	c.lockShow(t)
-	event, err := json.Marshal([]any{"cue.send", c.newCue()})
-	require.NoError(t, err)
-	require.NoError(t, flooder.WriteMessage(websocket.TextMessage, append([]byte("42"), event...)))
-	c.waitForBlockedAction(t)
+	runOnEachTopology(t, func(t *testing.T, c *cluster) {
+		flooder := dialWithoutReading(t, c.operatorProcess, c.member.Token)
+		c.lockShow(t)
+		event, err := json.Marshal([]any{"cue.send", c.newCue()})
+		require.NoError(t, err)
+		require.NoError(t, flooder.WriteMessage(websocket.TextMessage, append([]byte("42"), event...)))
+		c.waitForBlockedAction(t)
 
-	writeUntilDropped(t, flooder, fmt.Sprintf(`42["clock.sync",%q]`, strings.Repeat("a", 100_000)))
+		writeUntilDropped(t, flooder, fmt.Sprintf(`42["clock.sync",%q]`, strings.Repeat("a", 100_000)))
 
-	waitUntil(t, "the limit is logged", func() bool { return strings.Contains(c.operatorProcess.getLog(), "inbound backlog") })
-	requireBoundedHeap(t, c.operatorProcess)
+		waitUntil(t, "the limit is logged", func() bool { return strings.Contains(c.operatorProcess.getLog(), "inbound backlog") })
+		requireBoundedHeap(t, c.operatorProcess)
+	})
 }
 
 type clientEvent struct {
@@ -153,59 +156,62 @@ func TestMalformedAndOversizedPayloadsAreRefusedOnEveryEvent(t *testing.T) {
 }
 
 func TestMalformedPacketClosesOnlyItsOwnSocket(t *testing.T) {
-	c := startCluster(t, 1)
-	operator, screen := c.connectOperator(t), c.connectScreen(t, c.pairScreen(t))
+	runOnEachTopology(t, func(t *testing.T, c *cluster) {
+		operator, screen := c.connectOperator(t), c.connectScreen(t, c.pairScreen(t))
 
-	for _, packet := range []string{"4", "49", `42{`, `42[]`, `42[null]`, `42["disconnect"]`, `42/other,["clock.sync"]`, `40{}`, "41", "2"} {
-		client := c.connectOperator(t)
-		require.NoError(t, client.WriteText(packet))
-		client.RequireClosed(t, sockettest.Timeout)
-	}
+		for _, packet := range []string{"4", "49", `42{`, `42[]`, `42[null]`, `42["disconnect"]`, `42/other,["clock.sync"]`, `40{}`, "41", "2"} {
+			client := c.connectOperator(t)
+			require.NoError(t, client.WriteText(packet))
+			client.RequireClosed(t, sockettest.Timeout)
+		}
 
-	c.requireCueDelivery(t, operator, screen)
+		c.requireCueDelivery(t, operator, screen)
+	})
 }
 
 func TestMalformedAndOversizedBodiesAreRefusedOnEveryRoute(t *testing.T) {
-	spec, err := api.GetSpec()
-	require.NoError(t, err)
-	c := startCluster(t, 1)
-	for template, pathItem := range spec.Paths.Map() {
-		path := regexp.MustCompile(`\{\w+\}`).ReplaceAllString(strings.ReplaceAll(template, "{showId}", c.showID.String()), uuid.NewString())
-		for method, operation := range pathItem.Operations() {
-			if operation.RequestBody == nil {
-				continue
+	runOnEachTopology(t, func(t *testing.T, c *cluster) {
+		spec, err := api.GetSpec()
+		require.NoError(t, err)
+		for template, pathItem := range spec.Paths.Map() {
+			path := regexp.MustCompile(`\{\w+\}`).ReplaceAllString(strings.ReplaceAll(template, "{showId}", c.showID.String()), uuid.NewString())
+			for method, operation := range pathItem.Operations() {
+				if operation.RequestBody == nil {
+					continue
+				}
+				t.Run(operation.OperationID, func(t *testing.T) {
+					contentType, oversized := "application/json", `{"name":"`+strings.Repeat("a", 129<<10)+`"}`
+					if operation.RequestBody.Value.Content.Get(contentType) == nil {
+						contentType = "multipart/form-data; boundary=b"
+						oversized = "--b\r\nContent-Disposition: form-data; name=\"file\"; filename=\"a.csv\"\r\n\r\n" +
+							strings.Repeat("a", 5<<20+1) + "\r\n--b--\r\n"
+					}
+					for _, body := range []string{"", "{", "[]", "{}", "null", "\xff\x00"} {
+						c.member.SendBytes(t, method, path, contentType, []byte(body)).RequireError(t, apierror.InvalidInput)
+					}
+					c.member.SendBytes(t, method, path, contentType, []byte(oversized)).RequireError(t, apierror.TooLarge)
+				})
 			}
-			t.Run(operation.OperationID, func(t *testing.T) {
-				contentType, oversized := "application/json", `{"name":"`+strings.Repeat("a", 129<<10)+`"}`
-				if operation.RequestBody.Value.Content.Get(contentType) == nil {
-					contentType = "multipart/form-data; boundary=b"
-					oversized = "--b\r\nContent-Disposition: form-data; name=\"file\"; filename=\"a.csv\"\r\n\r\n" +
-						strings.Repeat("a", 5<<20+1) + "\r\n--b--\r\n"
-				}
-				for _, body := range []string{"", "{", "[]", "{}", "null", "\xff\x00"} {
-					c.member.SendBytes(t, method, path, contentType, []byte(body)).RequireError(t, apierror.InvalidInput)
-				}
-				c.member.SendBytes(t, method, path, contentType, []byte(oversized)).RequireError(t, apierror.TooLarge)
-			})
 		}
-	}
-	require.Equal(t, http.StatusOK, c.operatorProcess.getReadinessStatus(t))
+		require.Equal(t, http.StatusOK, c.operatorProcess.getReadinessStatus(t))
+	})
 }
 
 func TestClosedSocketsLeaveNoGoroutineInTheServer(t *testing.T) {
-	c := startCluster(t, 1)
-	p, screen := c.screenProcess, c.pairScreen(t)
-	// The margin covers HTTP and pool connections. One leak for each socket exceeds it.
-	const socketCount, margin = 40, 10
-	initialCount := p.getMetric(t, "go_goroutines")
+	runOnEachTopology(t, func(t *testing.T, c *cluster) {
+		p, screen := c.screenProcess, c.pairScreen(t)
+		// The margin covers HTTP and pool connections. One leak for each socket exceeds it.
+		const socketCount, margin = 40, 10
+		initialCount := p.getMetric(t, "go_goroutines")
 
-	for range socketCount {
-		c.connectScreen(t, screen).Close()
-		sockettest.RequireHandshakeError(t, p.getURL(), "invalid")
-		require.NoError(t, c.connectOperator(t).WriteText("42{"))
-	}
+		for range socketCount {
+			c.connectScreen(t, screen).Close()
+			sockettest.RequireHandshakeError(t, p.getURL(), "invalid")
+			require.NoError(t, c.connectOperator(t).WriteText("42{"))
+		}
 
-	waitUntil(t, "the goroutines have ended", func() bool {
-		return p.getMetric(t, "setcall_sockets_open") == 0 && p.getMetric(t, "go_goroutines") <= initialCount+margin
+		waitUntil(t, "the goroutines have ended", func() bool {
+			return p.getMetric(t, "setcall_sockets_open") == 0 && p.getMetric(t, "go_goroutines") <= initialCount+margin
+		})
 	})
 }

@@ -29,18 +29,19 @@ func TestKillDuringAStreamOfActionsLosesNothing(t *testing.T) {
 }
 
 func TestEmergencySurvivesAKill(t *testing.T) {
-	c := startCluster(t, 1)
-	screen := c.pairScreen(t)
-	c.connectOperator(t).Apply(t, "emergency.raise", sockettest.NewAction(JSON{
-		"showId": c.showID, "emergencyId": uuid.New(), "stageId": nil, "text": "Evacuate",
-	}))
+	runOnEachTopology(t, func(t *testing.T, c *cluster) {
+		screen := c.pairScreen(t)
+		c.connectOperator(t).Apply(t, "emergency.raise", sockettest.NewAction(JSON{
+			"showId": c.showID, "emergencyId": uuid.New(), "stageId": nil, "text": "Evacuate",
+		}))
 
-	c.screenProcess.kill()
-	c.screenProcess.start(t)
+		c.screenProcess.kill()
+		c.screenProcess.start(t)
 
-	hello := sockettest.Request[api.ScreenHelloAcknowledgement](t, c.connectScreen(t, screen), "screen.hello", JSON{})
-	require.Len(t, hello.Snapshot.Emergencies, 1)
-	require.Equal(t, "Evacuate", hello.Snapshot.Emergencies[0].Text)
+		hello := sockettest.Request[api.ScreenHelloAcknowledgement](t, c.connectScreen(t, screen), "screen.hello", JSON{})
+		require.Len(t, hello.Snapshot.Emergencies, 1)
+		require.Equal(t, "Evacuate", hello.Snapshot.Emergencies[0].Text)
+	})
 }
 
 func TestDatabaseOutageSignsOutAndStrandsNoClient(t *testing.T) {
@@ -78,15 +79,16 @@ func TestLostListenConnectionLosesNoEvent(t *testing.T) {
 }
 
 func TestProcessWithoutListenRefusesSocketsWhileItsPoolWorks(t *testing.T) {
-	c := startCluster(t, 1)
-	operator := c.connectOperator(t)
+	runOnEachTopology(t, func(t *testing.T, c *cluster) {
+		operator := c.connectOperator(t)
 
-	c.proxy.isRefusing.Store(true)
-	c.proxy.breakListenConnections((*proxyLink).close)
+		c.proxy.isRefusing.Store(true)
+		c.proxy.breakListenConnections((*proxyLink).close)
 
-	operator.RequireClosed(t, sockettest.Timeout)
-	require.Equal(t, http.StatusServiceUnavailable, c.operatorProcess.getReadinessStatus(t))
-	require.Equal(t, api.ErrorCodeUnavailable, sockettest.RequireHandshakeError(t, c.URL, c.member.Token).Code)
+		operator.RequireClosed(t, sockettest.Timeout)
+		require.Equal(t, http.StatusServiceUnavailable, c.operatorProcess.getReadinessStatus(t))
+		require.Equal(t, api.ErrorCodeUnavailable, sockettest.RequireHandshakeError(t, c.URL, c.member.Token).Code)
+	})
 }
 
 func TestSIGTERMAcknowledgesTheRunningActionAndExitsCleanly(t *testing.T) {
